@@ -1,0 +1,63 @@
+import { debtCents, nextDueBill, ownOpenBills } from '#rules/bills.js';
+import { UNIT_OF_KIND } from '#rules/meters.js';
+import { billSummaries } from '../bills/summaries.js';
+import { countUnread } from '../messages/inbox.js';
+
+function showContract(contract) {
+  const { id, number, tariff, startDate, state, role } = contract;
+  const delivery = contract.chosenDelivery ?? contract.delivery;
+  return {
+    id,
+    number,
+    tariff,
+    startDate,
+    endDate: contract.transferredOn ?? contract.endDate,
+    state,
+    delivery,
+    deliveryEmail: role === 'holder' && delivery === 'email' ? contract.deliveryEmail : null,
+  };
+}
+
+function showMeter(contract, { lastBill = null, openBills = [] } = {}) {
+  const { id, code, kind, registers, address, role, holderName } = contract;
+  return {
+    id,
+    code,
+    kind,
+    unit: UNIT_OF_KIND[kind],
+    registers,
+    address,
+    role,
+    holderName,
+    contract: showContract(contract),
+    lastBill,
+    openBills,
+    nextDueDate: nextDueBill(openBills)?.dueDate ?? null,
+  };
+}
+
+const collator = new Intl.Collator('hr', { numeric: true });
+
+/** Own before followed, then by address, with electricity first and the newest contract first. */
+const byPlace = (a, b) =>
+  collator.compare(b.role, a.role) ||
+  collator.compare(a.address, b.address) ||
+  collator.compare(a.kind, b.kind) ||
+  collator.compare(a.code, b.code) ||
+  collator.compare(b.startDate, a.startDate);
+
+/** Contracts from `contractsOf`, as the API's meters. */
+export async function showMeters(ctx, contracts) {
+  const ids = contracts.map(({ id }) => id);
+  const summaries = await billSummaries(ctx, ids);
+  return contracts.toSorted(byPlace).map((each) => showMeter(each, summaries.get(each.id)));
+}
+
+/** What Home shows. */
+export async function overview(ctx, user, contracts) {
+  const [meters, unreadMessages] = await Promise.all([
+    showMeters(ctx, contracts),
+    countUnread(ctx, user),
+  ]);
+  return { meters, totalDebtCents: debtCents(ownOpenBills(meters)), unreadMessages };
+}

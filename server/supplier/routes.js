@@ -1,0 +1,7 @@
+export function routes(api, { config }) {
+  api.get(
+    '/supplier',
+    { config: { public: true }, schema: { summary: "The supplier's name and contacts" } },
+    () => ({ supplier: config.supplier, demo: config.demo }),
+  );
+}
