@@ -1,5 +1,7 @@
+import { sendFile } from '../files/send.js';
 import { authorize } from '../meters/access.js';
 import { billsOf } from './list.js';
+import { billPdf, findBill } from './pdf.js';
 
 export function routes(api, ctx) {
   api.get(
@@ -8,6 +10,16 @@ export function routes(api, ctx) {
     async ({ user, params }) => {
       const { id } = await authorize(ctx, user, params.id, 'view');
       return { bills: (await billsOf(ctx, [id])).get(id) ?? [] };
+    },
+  );
+
+  api.get(
+    '/bills/:id/pdf',
+    { schema: { summary: "A bill as a PDF: the supplier's own, or a summary" } },
+    async ({ user, params, language }, reply) => {
+      const bill = await findBill(ctx, params.id);
+      await authorize(ctx, user, bill?.contractId, 'view');
+      return sendFile(reply, await billPdf(ctx, bill, language));
     },
   );
 }
