@@ -1,4 +1,5 @@
 import { fromThousandths } from '#rules/quantity.js';
+import { lastAccepted } from '#rules/readings.js';
 import { groupBy } from '../groupBy.js';
 
 export const showReading = (row) => ({
@@ -27,10 +28,13 @@ export async function readingsOf({ db }, contractIds) {
   return groupBy(rows.map(showReading), ({ meterId }) => meterId);
 }
 
+export const readingsOfContract = async (ctx, id) => (await readingsOf(ctx, [id])).get(id) ?? [];
+
 const RECENT_READINGS = 24;
 
-/** What a phone keeps of one contract's readings. */
-export const recentReadings = (readings = []) => ({
-  readings: readings.slice(0, RECENT_READINGS),
-  hasOlderReadings: readings.length > RECENT_READINGS,
-});
+/** What a phone keeps of one contract's readings: the newest, back to the last accepted ones. */
+export function recentReadings(readings = []) {
+  const needed = Object.values(lastAccepted(readings)).map((each) => readings.indexOf(each) + 1);
+  const count = Math.max(RECENT_READINGS, ...needed);
+  return { readings: readings.slice(0, count), hasOlderReadings: readings.length > count };
+}

@@ -1,0 +1,35 @@
+import { boolean, mixed, object, string } from 'yup';
+import { METER_PHOTO } from '#rules/attachments.js';
+import { REQUIRED } from '#rules/schemas/check.js';
+import { acceptUploads } from '../files/uploads.js';
+import { authorize } from '../meters/access.js';
+import { readingsOfContract } from './history.js';
+import { submitReading } from './submit.js';
+
+// How the values are read depends on the meter, so `submitReading` checks them.
+const body = object({
+  meterId: string().lowercase().uuid().required(REQUIRED),
+  valueHigh: mixed().nullable(),
+  valueLow: mixed().nullable(),
+  meterReplaced: boolean(),
+});
+
+export async function routes(api, ctx) {
+  await acceptUploads(api, METER_PHOTO);
+
+  api.get(
+    '/meters/:id/readings',
+    { schema: { summary: "A contract's readings, newest first" } },
+    async ({ user, params }) => {
+      const { id } = await authorize(ctx, user, params.id, 'viewAsHolder');
+      return { readings: await readingsOfContract(ctx, id) };
+    },
+  );
+
+  api.post(
+    '/readings',
+    { schema: { summary: 'Submit a reading, as JSON or as multipart with a photo', body } },
+    async ({ user, body, uploads }, reply) =>
+      reply.status(201).send({ reading: await submitReading(ctx, user, body, uploads) }),
+  );
+}
