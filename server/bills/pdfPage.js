@@ -1,12 +1,13 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { openSync as openFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 const { resolve } = createRequire(import.meta.url);
 
-// pdfkit's own fonts silently drop č, ć and đ.
+// pdfkit's own fonts silently drop č, ć and đ. Parsing ours is most of the work, so it happens once.
 const notoSans = (weight) =>
-  resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
+  openFont(resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`));
 const REGULAR = notoSans('400Regular');
 const BOLD = notoSans('700Bold');
 
