@@ -1,30 +1,107 @@
+import { sql } from 'kysely';
+import { DAY_MS } from '#rules/calendar.js';
+import { write } from '../db/write.js';
+import { notFound } from '../refusal.js';
+
 const PAGE = 50;
 
-const inboxOf = (db, user) =>
-  db
-    .selectFrom('messages')
-    .leftJoin('messageReads', (join) =>
-      join.onRef('messageId', '=', 'messages.id').on('messageReads.userId', '=', user.id),
-    )
-    .where((eb) => eb('messages.userId', '=', user.id).or('messages.userId', 'is', null));
+// A newcomer gets the last month's news, and not all that was ever sent.
+const NEWS_BEFORE_JOINING_MS = 30 * DAY_MS;
+
+const messageKeys = (db) => db.selectFrom('messages').select(['id', 'sentAt']);
+
+const toEveryone = (db) => messageKeys(db).where('userId', 'is', null);
+
+const isWithheldFrom = (user) => (eb) =>
+  eb.and([
+    eb('kind', '=', 'offer'),
+    eb.exists(
+      eb
+        .selectFrom('notificationPrefs as prefs')
+        .select('prefs.userId')
+        .where('prefs.userId', '=', user.id)
+        .whereRef('prefs.offersOffSince', '<=', 'messages.sentAt'),
+    ),
+  ]);
+
+/** The offers that went to everyone while the user had offers switched off. */
+export const withheldOffers = (db, user) => toEveryone(db).where(isWithheldFrom(user));
+
+/**
+ * A user's own messages and those for everyone. Each half is passed through `narrow` apart, so
+ * that it is one walk along the index, however long the inbox is.
+ */
+function inboxOf(db, user, narrow = (half) => half) {
+  const since = new Date(Date.parse(user.createdAt) - NEWS_BEFORE_JOINING_MS).toISOString();
+  const own = messageKeys(db).where('userId', '=', user.id);
+  const shared = toEveryone(db)
+    .where('sentAt', '>=', since)
+    .where((eb) => eb.not(isWithheldFrom(user)(eb)));
+  const rowsOf = (half) => db.selectFrom(narrow(half).as('half')).selectAll();
+  return rowsOf(own).unionAll(rowsOf(shared));
+}
+
+const readBy = (user) => (join) =>
+  join.onRef('messageId', '=', 'inbox.id').on('messageReads.userId', '=', user.id);
+
+const newestFirst = (query, table) =>
+  query
+    .orderBy(`${table}.sentAt`, 'desc')
+    .orderBy(`${table}.id`, 'desc')
+    .limit(PAGE + 1);
 
 export async function countUnread({ db }, user) {
-  const { count } = await inboxOf(db, user)
+  const { count } = await db
+    .selectFrom(inboxOf(db, user).as('inbox'))
+    .leftJoin('messageReads', readBy(user))
     .select((eb) => eb.fn.countAll().as('count'))
-    .where('readAt', 'is', null)
+    .where('messageId', 'is', null)
     .executeTakeFirst();
   return count;
 }
 
-/** The newest messages. */
-export async function listMessages({ db }, user, language) {
+const withIds = (db, user, ids) => inboxOf(db, user, (half) => half.where('id', 'in', ids));
+
+async function findMessages({ db }, user, ids) {
+  const found = await withIds(db, user, ids).execute();
+  if (found.length < new Set(ids).size) throw notFound();
+  return found;
+}
+
+/** A page of messages, newest first. `before` is the id of the last one of the page before. */
+export async function listMessages(ctx, user, language, before) {
+  const [last] = before ? await findMessages(ctx, user, [before]) : [];
+  const isOlder = (eb) => eb(eb.refTuple('sentAt', 'id'), '<', eb.tuple(last.sentAt, last.id));
+  const page = (half) => newestFirst(last ? half.where(isOlder) : half, 'messages');
   const suffix = language === 'hr' ? 'Hr' : 'En';
-  const rows = await inboxOf(db, user)
-    .select(['id', 'kind', `title${suffix} as title`, `body${suffix} as body`])
-    .select(['billId', 'sentAt', 'readAt'])
-    .orderBy('sentAt', 'desc')
-    .orderBy('id')
-    .limit(PAGE + 1)
-    .execute();
+  const query = ctx.db
+    .selectFrom(inboxOf(ctx.db, user, page).as('inbox'))
+    .innerJoin('messages', 'messages.id', 'inbox.id')
+    .leftJoin('messageReads', readBy(user))
+    .leftJoin('bills', 'bills.id', 'messages.billId')
+    .select(['inbox.id', 'kind', `title${suffix} as title`, `body${suffix} as body`])
+    .select(['billId', 'bills.contractId as meterId', 'inbox.sentAt', 'readAt']);
+  const rows = await newestFirst(query, 'inbox').execute();
   return { messages: rows.slice(0, PAGE), hasOlder: rows.length > PAGE };
+}
+
+/** `messages` is a query for them. One that is read already keeps its time. */
+export const markRead = (ctx, user, messages) =>
+  write(ctx, ({ db, clock }) =>
+    db
+      .insertInto('messageReads')
+      .columns(['userId', 'messageId', 'readAt'])
+      .expression(
+        db
+          .selectFrom(['users', messages.as('opened')])
+          .select(['users.id', 'opened.id', sql.val(clock.now()).as('readAt')])
+          .where('users.id', '=', user.id),
+      )
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+
+export async function readMessages(ctx, user, ids) {
+  await findMessages(ctx, user, ids);
+  await markRead(ctx, user, withIds(ctx.db, user, ids));
 }

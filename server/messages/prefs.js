@@ -1,10 +1,38 @@
-const DEFAULTS = { newInvoice: true, reminders: true, offers: true };
+import { TOGGLES } from '#rules/messages.js';
+import { write } from '../db/write.js';
+import { markRead, withheldOffers } from './inbox.js';
 
-export async function prefsOf({ db }, user) {
-  const stored = await db
+const ALL_ON = Object.fromEntries(TOGGLES.map((toggle) => [toggle, true]));
+
+/** The toggles of those users who have ever stored any. */
+export async function prefsByUser({ db }, userIds) {
+  if (userIds.length === 0) return new Map();
+  const rows = await db
     .selectFrom('notificationPrefs')
-    .select(Object.keys(DEFAULTS))
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  return stored ?? DEFAULTS;
+    .select(['userId', ...TOGGLES])
+    .where('userId', 'in', userIds)
+    .execute();
+  return new Map(rows.map(({ userId, ...prefs }) => [userId, prefs]));
 }
+
+export const prefsOf = async (ctx, user) =>
+  (await prefsByUser(ctx, [user.id])).get(user.id) ?? ALL_ON;
+
+/** Stores the toggles and push token that `changes` names, and answers all the toggles. */
+export const savePrefs = (ctx, user, changes) =>
+  write(ctx, async (ctx) => {
+    const row = { userId: user.id, ...changes };
+    const { offers } = await prefsOf(ctx, user);
+    if (offers && changes.offers === false) row.offersOffSince = ctx.clock.now();
+    if (!offers && changes.offers) {
+      // What was sent meanwhile joins the inbox, but as old news.
+      await markRead(ctx, user, withheldOffers(ctx.db, user));
+      row.offersOffSince = null;
+    }
+    await ctx.db
+      .insertInto('notificationPrefs')
+      .values(row)
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
+      .execute();
+    return prefsOf(ctx, user);
+  });

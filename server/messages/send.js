@@ -1,24 +1,32 @@
 import { randomUUID } from 'node:crypto';
+import { wantsKind } from '#rules/messages.js';
 import { write } from '../db/write.js';
+import { prefsByUser } from './prefs.js';
 
 /**
- * Puts up to 1,000 messages in inboxes. Each is `{ userId, kind, title, body, billId?, onceKey? }`
- * with texts as `{ en, hr }`. A null `userId` means everyone; a used `onceKey` is passed over.
+ * Puts up to 1,000 messages in inboxes. Each is `{ userId, kind, title, body }` with texts as
+ * `{ en, hr }`, and may have `billId`, `linkId` and `onceKey`. A null `userId` means everyone.
+ * A used `onceKey` is passed over, and so is a user who has switched that kind off.
  */
 export async function sendMessages(ctx, messages) {
-  if (messages.length === 0) return;
-  const rows = messages.map(({ userId, kind, title, body, billId = null, onceKey = null }) => ({
-    id: randomUUID(),
-    userId,
-    kind,
-    titleHr: title.hr,
-    titleEn: title.en,
-    bodyHr: body.hr,
-    bodyEn: body.en,
-    billId,
-    onceKey,
-    sentAt: ctx.clock.now(),
-  }));
+  const prefs = await prefsByUser(ctx, messages.map(({ userId }) => userId).filter(Boolean));
+  const sentAt = ctx.clock.now();
+  const rows = messages
+    .filter(({ userId, kind }) => wantsKind(prefs.get(userId), kind))
+    .map(({ userId, kind, title, body, billId = null, linkId = null, onceKey = null }) => ({
+      id: randomUUID(),
+      userId,
+      kind,
+      titleHr: title.hr,
+      titleEn: title.en,
+      bodyHr: body.hr,
+      bodyEn: body.en,
+      billId,
+      linkId,
+      onceKey,
+      sentAt,
+    }));
+  if (rows.length === 0) return;
   await write(ctx, ({ db }) =>
     db
       .insertInto('messages')

@@ -12,10 +12,13 @@ export async function up(db) {
     .addColumn('bodyHr', 'text', required)
     .addColumn('bodyEn', 'text', required)
     .addColumn('billId', 'uuid', mayBelongTo('bills'))
+    // A message about a bill ends with the link that gave the user that bill.
+    .addColumn('linkId', 'uuid', mayBelongTo('links'))
     .addColumn('onceKey', 'text', (column) => column.unique())
     .addColumn('sentAt', 'text', required)
     .execute();
-  await addIndex(db, 'messages', ['userId', 'sentAt']).execute();
+  await addIndex(db, 'messages', ['userId', 'sentAt', 'id']).execute();
+  await addIndex(db, 'messages', ['linkId']).where('linkId', 'is not', null).execute();
 
   await db.schema
     .createTable('messageReads')
@@ -32,6 +35,7 @@ export async function up(db) {
     .addColumn('newInvoice', 'boolean', defaulting(true))
     .addColumn('reminders', 'boolean', defaulting(true))
     .addColumn('offers', 'boolean', defaulting(true))
+    .addColumn('offersOffSince', 'text')
     .addColumn('pushToken', 'text')
     .execute();
 }
