@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '#rules/calendar.js';
 import { isBusy, write } from '../db/write.js';
-import { sessionExpired } from '../refusal.js';
+import { notFound, sessionExpired } from '../refusal.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { showUser } from './users.js';
 
 const IDLE_MS = 90 * DAY_MS;
 const LIFE_MS = 365 * DAY_MS;
+
+const isLive = (clock) => (eb) =>
+  eb.and([
+    eb('lastUsedAt', '>', clock.now(-IDLE_MS)),
+    eb('sessions.createdAt', '>', clock.now(-LIFE_MS)),
+  ]);
 
 /** `endSecret` can only end this session, so a phone may keep it after it has wiped the token. */
 export async function startSession(ctx, user, device = null) {
@@ -30,6 +36,44 @@ export const endSessionBySecret = (ctx, endSecret) =>
     db.deleteFrom('sessions').where('endSecretHash', '=', hashSecret(endSecret)).execute(),
   );
 
+export async function endSession(ctx, user, id) {
+  const ended = await write(ctx, ({ db }) =>
+    db.deleteFrom('sessions').where('id', '=', id).where('userId', '=', user.id).executeTakeFirst(),
+  );
+  if (!ended.numDeletedRows) throw notFound();
+}
+
+export const endOtherSessions = (ctx, user, keptId) =>
+  write(ctx, ({ db }) =>
+    db
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .$if(Boolean(keptId), (query) => query.where('id', '!=', keptId))
+      .execute(),
+  );
+
+export const purgeSessions = (ctx) =>
+  write(ctx, ({ db, clock }) =>
+    db
+      .deleteFrom('sessions')
+      .where((eb) => eb.not(isLive(clock)(eb)))
+      .execute(),
+  );
+
+/** The caller's own session first, then the last used. */
+export async function listSessions({ db, clock }, user, currentId) {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['id', 'device', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', user.id)
+    .where(isLive(clock))
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  return sessions
+    .map((session) => ({ ...session, current: session.id === currentId }))
+    .sort((a, b) => b.current - a.current);
+}
+
 /** A read must not wait for an import's write lock, so a busy database skips the note. */
 async function noteUse(ctx, id) {
   const note = ({ db, clock }) =>
@@ -48,8 +92,7 @@ export async function authenticate(ctx, token) {
     .selectAll('users')
     .select(['sessions.id as sessionId', 'lastUsedAt'])
     .where('tokenHash', '=', hashSecret(token))
-    .where('lastUsedAt', '>', clock.now(-IDLE_MS))
-    .where('sessions.createdAt', '>', clock.now(-LIFE_MS))
+    .where(isLive(clock))
     .executeTakeFirst();
   if (!found) throw sessionExpired();
 

@@ -1,4 +1,4 @@
-import { addIndex, belongsTo, primary, required, unique } from '../columns.js';
+import { addIndex, belongsTo, mayBelongTo, primary, required, unique } from '../columns.js';
 
 export async function up(db) {
   await db.schema
@@ -25,4 +25,43 @@ export async function up(db) {
     .addColumn('lastUsedAt', 'text', required)
     .execute();
   await addIndex(db, 'sessions', ['userId']).execute();
+
+  // Something that waits for a mailed code: a registration, a reset, a new address or a link.
+  await db.schema
+    .createTable('attempts')
+    .addColumn('id', 'uuid', primary)
+    .addColumn('purpose', 'text', required)
+    .addColumn('email', 'text', required)
+    .addColumn('language', 'text', required)
+    .addColumn('userId', 'uuid', mayBelongTo('users'))
+    .addColumn('details', 'text', required)
+    // Counts the codes asked for, so that a mail which was overtaken is not sent.
+    .addColumn('round', 'integer', required)
+    .addColumn('askedAt', 'text', required)
+    .addColumn('codeHash', 'text')
+    .addColumn('expiresAt', 'text', required)
+    .addColumn('tries', 'integer', required)
+    .execute();
+  await addIndex(db, 'attempts', ['email']).execute();
+  await addIndex(db, 'attempts', ['userId']).execute();
+
+  await db.schema
+    .createTable('resetLinks')
+    .addColumn('secretHash', 'text', primary)
+    .addColumn('userId', 'uuid', belongsTo('users'))
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await addIndex(db, 'resetLinks', ['userId']).execute();
+
+  // One row for each try that counts towards a limit.
+  await db.schema
+    .createTable('tallies')
+    .addColumn('id', 'uuid', primary)
+    .addColumn('name', 'text', required)
+    .addColumn('subject', 'text', required)
+    .addColumn('caller', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await addIndex(db, 'tallies', ['subject', 'name', 'expiresAt']).execute();
+  await addIndex(db, 'tallies', ['caller', 'name', 'expiresAt']).execute();
 }

@@ -12,4 +12,12 @@ export async function up(db) {
     .execute();
   await addIndex(db, 'links', ['userId', 'meteringPointId']).unique().execute();
   await addIndex(db, 'links', ['customerId', 'meteringPointId']).unique().execute();
+
+  // What the back office hands or posts to a customer. A new code replaces their last.
+  await db.schema
+    .createTable('linkCodes')
+    .addColumn('customerId', 'uuid', (column) => belongsTo('customers')(column).primaryKey())
+    .addColumn('codeHash', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
 }
