@@ -51,6 +51,7 @@ export async function up(db) {
     .addColumn('deliveryChosenAt', 'text')
     .execute();
   await addIndex(db, 'contracts', ['customerId', 'meteringPointId']).execute();
+  await addIndex(db, 'contracts', ['meteringPointId']).execute();
 
   await db.schema
     .createTable('consumption')
@@ -97,4 +98,11 @@ export async function up(db) {
     .execute();
   await addIndex(db, 'payments', ['billId']).execute();
   await addIndex(db, 'payments', ['paidAt']).execute();
+
+  // One row for each finished import, by which another one sees that it was overtaken.
+  await db.schema
+    .createTable('imports')
+    .addColumn('id', 'uuid', primary)
+    .addColumn('at', 'text', required)
+    .execute();
 }

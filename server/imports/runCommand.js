@@ -1,0 +1,64 @@
+import cliProgress from 'cli-progress';
+import { readConfig } from '../config.js';
+import { withContext } from '../context.js';
+import { commandActor, recordAction } from '../office/audit.js';
+import { importFiles } from './importFiles.js';
+import { quoted } from './problems.js';
+import { checkRequest } from './request.js';
+
+function filesIn(pairs) {
+  if (pairs.length % 2 === 1) {
+    throw new Error('Name each file after its kind, as in: import contracts contracts.csv');
+  }
+  const paths = pairs.filter((_, at) => at % 2 === 1);
+  return paths.map((path, at) => ({ kind: pairs[at * 2], name: path, path }));
+}
+
+/** Drawn on standard error, and only on a terminal. */
+function createBar() {
+  const bar = new cliProgress.SingleBar(
+    { format: '{step} {bar} {percentage}%  {duration_formatted}', clearOnComplete: true },
+    cliProgress.Presets.shades_classic,
+  );
+  let shownStep;
+  return {
+    show({ step, done, total }) {
+      if (step === shownStep) return bar.update(done);
+      bar.stop();
+      bar.start(total, done, { step: (shownStep = step).padEnd(8) });
+    },
+    stop: () => bar.stop(),
+  };
+}
+
+const describeCounts = (counts) =>
+  Object.entries(counts).map(
+    ([kind, { added, changed, unchanged }]) =>
+      `${kind}: ${added} added, ${changed} changed, ${unchanged} unchanged`,
+  );
+
+export async function runCommand(pairs, options) {
+  const files = filesIn(pairs);
+  checkRequest(files, options);
+  const notes = [];
+  const bar = createBar();
+  const hooks = {
+    onProgress: bar.show,
+    onIgnored: ({ file, columns }) =>
+      notes.push(`${file}: ignoring the unknown columns ${columns.map(quoted).join(', ')}`),
+    beforeCommit: (ctx, counts) =>
+      recordAction(ctx, {
+        actor: commandActor(),
+        action: 'import',
+        subject: describeCounts(counts).join('; '),
+      }),
+  };
+  const counts = await withContext(readConfig(process.env), (ctx) =>
+    importFiles(ctx, files, { ...options, ...hooks, allowPdfs: true }),
+  ).finally(() => {
+    bar.stop();
+    for (const note of notes) console.error(note);
+  });
+  console.log(describeCounts(counts).join('\n'));
+  if (options.dryRun) console.log('This was a dry run: nothing was changed.');
+}
