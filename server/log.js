@@ -11,4 +11,7 @@ const serializers = {
   }),
 };
 
-export const createLog = (level, stream = process.stderr) => pino({ level, serializers }, stream);
+const formatters = { level: (label) => ({ level: label }) };
+
+export const createLog = (level, stream = process.stderr) =>
+  pino({ level, serializers, formatters, timestamp: pino.stdTimeFunctions.isoTime }, stream);

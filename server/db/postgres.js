@@ -1,5 +1,7 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { statementName } from './prepared.js';
+import { DatabaseAway } from './unavailable.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 
@@ -9,10 +11,44 @@ const types = {
     oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid, format),
 };
 
-export function postgresDialect(url, log) {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 5000 });
-  // Without listeners, a connection that the server drops would end the process.
+class Client extends pg.Client {
+  #isLost = false;
+
+  constructor(options) {
+    super(options);
+    // Without a listener, a connection that the server drops would also end the process.
+    this.on('error', () => (this.#isLost = true));
+  }
+
+  query(text, values) {
+    if (typeof text !== 'string') return super.query(text, values);
+    return super.query({ text, values, name: statementName(text) }).catch((error) => {
+      throw this.#isLost ? new DatabaseAway(error) : error;
+    });
+  }
+}
+
+class Pool extends pg.Pool {
+  connect() {
+    return super.connect().catch((error) => {
+      throw new DatabaseAway(error);
+    });
+  }
+}
+
+export function postgresDialect({ databaseUrl, databaseConnections }, log) {
+  const pool = new Pool({
+    Client,
+    types,
+    connectionString: databaseUrl,
+    max: databaseConnections,
+    fallback_application_name: 'utility-account',
+    connectionTimeoutMillis: 5000,
+    // A connection holds its prepared plans, so it is worth keeping through a quiet spell.
+    idleTimeoutMillis: 10 * 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', ({ code }) => log.warn({ code }, 'database connection lost'));
-  pool.on('connect', (client) => client.on('error', () => {}));
   return new PostgresDialect({ pool });
 }

@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { authenticate } from '../accounts/sessions.js';
 import { tooManyTries } from '../refusal.js';
 import { collectFromSubjects } from '../subjects.js';
+import { describeRoutes } from './openapi.js';
 import { refuseMalformedIds, yupCompiler } from './validation.js';
 
 export const bearerToken = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
@@ -28,6 +29,7 @@ export async function api(app, { ctx }) {
   });
   app.addHook('onRequest', refuseMalformedIds);
 
+  await describeRoutes(app);
   for (const routes of await collectFromSubjects('routes')) {
     await app.register(async (scope) => routes(scope, ctx));
   }

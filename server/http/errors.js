@@ -1,5 +1,9 @@
-import { isBusy } from '../db/write.js';
+import { pickLanguage } from '#rules/languages.js';
+import { isUnavailable } from '../db/unavailable.js';
 import { Refusal } from '../refusal.js';
+
+export const languageOf = ({ headers }) =>
+  pickLanguage(headers['accept-language']?.split(',') ?? [], 'en');
 
 const unavailable = () =>
   new Refusal(
@@ -12,17 +16,21 @@ const unavailable = () =>
     { retryAfterSeconds: 5 },
   );
 
-function asRefusal(error) {
+const unreadable = (status) =>
+  new Refusal(status, 'unreadable', {
+    en: 'The request could not be read',
+    hr: 'Zahtjev nije moguće pročitati',
+  });
+
+function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (isBusy(error)) return unavailable();
+  if (isUnavailable(error)) return unavailable();
   if (error.statusCode === 413) {
     return new Refusal(413, 'too_large', { en: 'This is too large', hr: 'Sadržaj je prevelik' });
   }
+  if (error.code === 'ECONNRESET' && request.raw.aborted) return unreadable(400);
   if (error.statusCode >= 400 && error.statusCode < 500) {
-    return new Refusal(error.statusCode === 400 ? 422 : error.statusCode, 'unreadable', {
-      en: 'The request could not be read',
-      hr: 'Zahtjev nije moguće pročitati',
-    });
+    return unreadable(error.statusCode === 400 ? 422 : error.statusCode);
   }
   return new Refusal(500, 'server_error', {
     en: 'Something went wrong on our side. Try again.',
@@ -32,11 +40,11 @@ function asRefusal(error) {
 
 /** Answers every failure as `{ code, message, fields? }`, in the caller's language. */
 export function answerError(error, request, reply) {
-  const { status, code, text, fields, details, retryAfterSeconds } = asRefusal(error);
+  const { status, code, text, fields, details, retryAfterSeconds } = asRefusal(error, request);
   if (status >= 500) request.log.error({ err: error, req: request }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
 
-  const { language } = request;
+  const language = languageOf(request);
   const inLanguage = ([name, problem]) => [name, problem[language]];
   return reply.status(status).send({
     ...details,
