@@ -6,7 +6,7 @@ import { DatabaseAway } from './unavailable.js';
 const { INT8, NUMERIC } = pg.types.builtins;
 
 // Counts, cents and thousandths all fit a JavaScript number; pg would hand them over as strings.
-const types = {
+export const types = {
   getTypeParser: (oid, format) =>
     oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid, format),
 };
