@@ -50,17 +50,6 @@ export async function issueCode(ctx, { attemptId, round }) {
   return attempt && { attempt: readAttempt(attempt), code };
 }
 
-/** Keeps an attempt answering like any other, though no code will pass it. */
-export const withholdCode = (ctx, { id, round }) =>
-  write(ctx, ({ db }) =>
-    db
-      .updateTable('attempts')
-      .set({ codeHash: null })
-      .where('id', '=', id)
-      .where('round', '=', round)
-      .execute(),
-  );
-
 async function takeTry(ctx, wanted) {
   const attempt = await lockAttempt(ctx, wanted);
   const { purpose, email, userId, tries, expiresAt } = attempt;

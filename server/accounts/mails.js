@@ -1,4 +1,4 @@
-import { issueCode, withholdCode } from './codes.js';
+import { issueCode } from './codes.js';
 import { MAIL_TEXTS } from './mailTexts.js';
 import { issueResetLink } from './recovery.js';
 import { findUserByEmail } from './users.js';
@@ -10,15 +10,16 @@ const resetLink = async (ctx, user, language) => ({
   url: await issueResetLink(ctx, user),
 });
 
-/** A composer for an attempt's mail, which depends on whether its address has an `owner`. */
+/**
+ * A composer for an attempt's mail, which depends on whether its address has an `owner`. The code
+ * is made even when it is not sent, so that the attempt answers like any other.
+ */
 const forAttempt = (compose) => async (ctx, payload) => {
   const issued = await issueCode(ctx, payload);
   if (!issued) return undefined;
   const { attempt, code } = issued;
   const { email: to, language } = attempt;
-  const content = await compose(ctx, { to, language, code, owner: await findUserByEmail(ctx, to) });
-  if (!content?.code) await withholdCode(ctx, attempt);
-  return content;
+  return compose(ctx, { to, language, code, owner: await findUserByEmail(ctx, to) });
 };
 
 // The reminder spends the address's allowance of mail as a reset does, so it carries the link too.
