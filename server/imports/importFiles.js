@@ -3,10 +3,10 @@ import { MINUTE_MS } from '#rules/calendar.js';
 import { withBulkConnection } from '../db/bulk.js';
 import { lock, write } from '../db/write.js';
 import { KIND_BY_NAME, KINDS } from './kinds/index.js';
-import { checkRequest } from './request.js';
 import { createProblems } from './problems.js';
 import { trackProgress } from './progress.js';
 import { rowsOf } from './read/rows.js';
+import { checkRequest } from './request.js';
 import { dropRepeats } from './stage/checks.js';
 import { countRows, stage } from './stage/tables.js';
 

@@ -1,9 +1,10 @@
 import cliProgress from 'cli-progress';
 import { readConfig } from '../config.js';
 import { withContext } from '../context.js';
-import { commandActor, recordAction } from '../office/audit.js';
+import { commandActor } from '../office/audit.js';
 import { importFiles } from './importFiles.js';
 import { quoted } from './problems.js';
+import { describeCounts, recordedAs } from './record.js';
 import { checkRequest } from './request.js';
 
 function filesIn(pairs) {
@@ -31,12 +32,6 @@ function createBar() {
   };
 }
 
-const describeCounts = (counts) =>
-  Object.entries(counts).map(
-    ([kind, { added, changed, unchanged }]) =>
-      `${kind}: ${added} added, ${changed} changed, ${unchanged} unchanged`,
-  );
-
 export async function runCommand(pairs, options) {
   const files = filesIn(pairs);
   checkRequest(files, options);
@@ -46,12 +41,7 @@ export async function runCommand(pairs, options) {
     onProgress: bar.show,
     onIgnored: ({ file, columns }) =>
       notes.push(`${file}: ignoring the unknown columns ${columns.map(quoted).join(', ')}`),
-    beforeCommit: (ctx, counts) =>
-      recordAction(ctx, {
-        actor: commandActor(),
-        action: 'import',
-        subject: describeCounts(counts).join('; '),
-      }),
+    beforeCommit: recordedAs(commandActor()),
   };
   const counts = await withContext(readConfig(process.env), (ctx) =>
     importFiles(ctx, files, { ...options, ...hooks, allowPdfs: true }),
