@@ -5,6 +5,7 @@ const YEAR_FIRST = /^(\d{4})([-/.])(\d\d?)\2(\d\d?)\.?(?:[T ](.+))?$/;
 const CROATIAN = /^(\d\d?)\. ?(\d\d?)\. ?(\d{4})\.?(?: (.+))?$/;
 const EITHER_ORDER = /^(\d\d?)([-/])(\d\d?)\2(\d{4})\.?(?: (.+))?$/;
 const TIME = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?$/;
+const DAY_COUNT = /^\d{5}([.,]\d+)?$/;
 const MONTH = /^(?:(\d{4})[-/.](\d\d?)|(\d\d?)[-/.] ?(\d{4}))\.?$/;
 
 const padded = (digits) => digits.padStart(2, '0');
@@ -35,6 +36,11 @@ function instantOf(day, [, hour, minute, second = '00', zone]) {
 
 /** The `day` in Zagreb and the `instant`. A time without a zone is Zagreb's; none is midnight. */
 function readMoment(text, habits) {
+  if (DAY_COUNT.test(text)) {
+    throw new Fault(
+      `${quoted(text)} is a spreadsheet's count of days. Format the column as dates.`,
+    );
+  }
   const [year, month, date, time = '0:00'] = partsOf(text.normalize('NFKC'), habits) ?? [];
   const day = year && `${year}-${padded(month)}-${padded(date)}`;
   const clock = TIME.exec(time);

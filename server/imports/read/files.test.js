@@ -129,6 +129,8 @@ test('files as an office saves them', async (t) => {
       [`${header}\nE-2024-0417,2025-01`, 2, 'quantity', /empty/],
       [`${header}\n\nE-2024-0417,"2025-01,1\nE-2024-0417,2025-02,1\n`, 3, null, /never closes/],
       [`${header}\n"${'x\n'.repeat(50_000)}`, 2, null, /longer than 65536/],
+      [`${header}\nE-2024-0417,2025-01,125,3\nE-2024-0417,2025-02,12`, 3, null, /cut off/],
+      [`${header}\nUkupno,,125,3\n`, 2, null, /row of totals/],
       [`${header}\n${','.repeat(200_000)}`, 2, null, /longer than 65536/],
     ];
     for (const [consumption, ...problem] of cases) await refuses({ consumption }, problem);

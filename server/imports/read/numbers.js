@@ -58,7 +58,7 @@ function scaled(text, habit, places, currency = '') {
 export const money = {
   type: 'bigint',
   read(text, { decimal }) {
-    const { size, sign, beyond } = scaled(text, decimal, 2, /€|EUR/i);
+    const { size, sign, beyond } = scaled(text, decimal, 2, /^(€|EUR)|(€|EUR)$/i);
     if (Number(beyond) > 0) throw new Fault(`${quoted(text)} is not a whole number of cents`);
     return size && sign * size;
   },

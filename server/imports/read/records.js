@@ -36,7 +36,10 @@ class Collector extends Parser {
   }
 }
 
-/** Yields a file's records in batches, each as `{ line, lastLine, cells }`. */
+/**
+ * Yields a file's records in batches, each as `{ line, lastLine, cells }`. The last one also says
+ * whether it `isUnended`, with no line break after it.
+ */
 export async function* recordsOf(source, { delimiter, fromLine = 1 }) {
   const parser = new Collector({
     delimiter,
@@ -50,12 +53,14 @@ export async function* recordsOf(source, { delimiter, fromLine = 1 }) {
   });
   const failure = finished(parser.resume()).catch((error) => error);
 
+  let isUnended = false;
   for await (const text of textOf(source)) {
+    if (text) isUnended = !text.endsWith('\n');
     if (await new Promise((done) => parser.write(text, done))) break;
     yield parser.take();
   }
   parser.end();
   const error = await failure;
-  yield parser.take();
+  yield parser.take().map((record) => ({ ...record, isUnended }));
   if (error) throw new BrokenCsv(REASONS[error.code] ?? TEXT_AFTER_QUOTE, { line: parser.line });
 }

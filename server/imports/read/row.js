@@ -4,6 +4,8 @@ import { Fault, placeOf } from '../problems.js';
 import { createHabits, Unsettled } from './habits.js';
 
 const REMEMBERED_CELLS = 20_000;
+const TOTALS = /^(total|sum|ukupno|sveukupno|zbroj)\b/i;
+const CUT_OFF = 'The file ends in the middle of this row. It may have been cut off.';
 
 function remembering(read) {
   const known = new Map();
@@ -46,6 +48,9 @@ export function createRowReader({ file, kind, header, options, report }) {
     inAYear: addDays(options.today, 366),
   };
 
+  // Rows may leave out empty cells at their end, but one that alone does so has lost them.
+  let narrowest = 0;
+
   function readCell({ name, index, empty, read }, cells) {
     if (index === -1) return null;
     cursor.column = name;
@@ -62,13 +67,14 @@ export function createRowReader({ file, kind, header, options, report }) {
 
   return {
     /** The row, or null if it is blank or was reported. Throws `Unsettled`. */
-    read({ line, cells }) {
+    read({ line, cells, isUnended }) {
       if (!cells.some(Boolean)) return null;
       cursor.line = line;
       const row = { place: placeOf(file.index, line) };
       const faults = [];
       try {
         if (cells.length > header.width) checkWidth(cells, header);
+        if (isUnended && cells.length < narrowest) throw new Fault(CUT_OFF);
         for (const column of columns) {
           try {
             row[column.name] = readCell(column, cells);
@@ -80,8 +86,12 @@ export function createRowReader({ file, kind, header, options, report }) {
       } catch (error) {
         faults.push(located(error));
       }
-      faults.forEach(report);
-      return faults.length === 0 ? row : null;
+      narrowest = Math.min(narrowest || header.width, cells.length);
+      if (faults.length === 0) return row;
+      const isTotals = TOTALS.test(cells.find(Boolean));
+      for (const fault of isTotals ? [{ line, reason: 'Remove this row of totals' }] : faults)
+        report(fault);
+      return null;
     },
 
     /** Reads cells only for the habits that they show. */

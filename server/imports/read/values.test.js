@@ -67,13 +67,8 @@ test('days and months are read in Croatian and ISO forms', () => {
   readsAs(day, '2026-01-05', ['5.1.2026.', '05.01.2026']);
   readsAs(month, '2026-03', ['2026-03', '03/2026', '3/2026', '3.2026.', '01.03.2026.', '2026/3']);
   readsAs(endDay, '', ['9999-12-31', '31.12.9999.']);
-  refuses(day, /not a date/, [
-    '31.02.2026.',
-    '25.11.26',
-    '46351',
-    '2026-11-25 25:00',
-    '13/13/2026',
-  ]);
+  refuses(day, /not a date/, ['31.02.2026.', '25.11.26', '2026-11-25 25:00', '13/13/2026']);
+  refuses(day, /Format the column as dates/, ['46351']);
   refuses(day, /unlikely year/, ['25.11.0226.']);
   refuses(day, /--date-order/, ['01/02/2026']);
   refuses(month, /not a month/, ['2026-13', '15.03.2026.', '03/26', '2026']);
