@@ -1,0 +1,2 @@
+/** A browser's screen reader already reads what appears with the role `alert`. */
+export function announce() {}

@@ -1,0 +1,2 @@
+/** React Navigation already follows Android's back button and iOS's swipe. */
+export function followBackButton() {}

@@ -1,0 +1,1 @@
+export const openPage = async (url) => window.open(url, '_blank', 'noopener');

@@ -1,0 +1,2 @@
+/** A native header pads its own buttons. */
+export const HEADER_INSET = 0;

@@ -1,0 +1,2 @@
+export function holdSplash() {}
+export function releaseSplash() {}

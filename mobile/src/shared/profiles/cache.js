@@ -1,0 +1,69 @@
+import {
+  deleteStored,
+  readStored,
+  storedKeys,
+  writeStored,
+  writeStoredTexts,
+} from '../device/storage';
+import { CACHE_BUDGET, fitSnapshot } from './budget';
+import { setSummary, signedInProfiles, summaryOf } from './store';
+
+// A change to what the entries hold takes a new version, and the old ones are dropped at start.
+const ANY_VERSION = 'cache.';
+const PREFIX = `${ANY_VERSION}1.`;
+
+const keyOf = (userId, name) => `${PREFIX}${userId}.${name}`;
+
+/** `name` is 'home', 'inbox', 'summary' or a `meterEntry`. Null when missing or damaged. */
+export async function readEntry(userId, name) {
+  const value = await readStored(keyOf(userId, name));
+  return typeof value === 'object' ? value : null;
+}
+
+export const allowance = () => CACHE_BUDGET / Math.max(1, signedInProfiles().length);
+
+export async function saveSummary(userId, summary) {
+  setSummary(userId, summary);
+  await writeStored(keyOf(userId, 'summary'), summary).catch(() => {});
+}
+
+/** Makes the next refresh a whole one. */
+export const forgetEtag = (userId) =>
+  summaryOf(userId) && setSummary(userId, { ...summaryOf(userId), etag: null });
+
+/** Stores what fits. The ETag is kept only with the whole snapshot, which it then stands for. */
+export async function saveSnapshot(userId, snapshot, { etag, updatedAt }) {
+  const { texts, size, isWhole } = fitSnapshot(snapshot, allowance());
+  const pairs = texts.map(([name, text]) => [keyOf(userId, name), text]);
+  let isStored = true;
+  try {
+    const kept = new Set(pairs.map(([key]) => key));
+    await deleteStored((await storedKeys(keyOf(userId, ''))).filter((key) => !kept.has(key)));
+    await writeStoredTexts(pairs);
+  } catch {
+    // Old entries must not pass for new ones.
+    isStored = false;
+    await dropCache(userId).catch(() => {});
+  }
+  await saveSummary(userId, {
+    dueCents: snapshot.home.totalDebtCents,
+    unreadMessages: snapshot.home.unreadMessages,
+    updatedAt,
+    etag: isStored && isWhole ? etag : null,
+    size,
+  });
+}
+
+export async function dropCache(userId) {
+  setSummary(userId, null);
+  await deleteStored(await storedKeys(keyOf(userId, '')));
+}
+
+export const dropEveryCache = async () => deleteStored(await storedKeys(ANY_VERSION));
+
+/** Drops entries of other versions, and those that an interrupted sign-out left. */
+export async function dropStrayEntries() {
+  const owned = signedInProfiles().map(({ userId }) => keyOf(userId, ''));
+  const keys = await storedKeys(ANY_VERSION);
+  await deleteStored(keys.filter((key) => !owned.some((prefix) => key.startsWith(prefix))));
+}

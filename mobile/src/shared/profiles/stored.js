@@ -1,0 +1,66 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { forgetEtag, readEntry } from './cache';
+import { useStage } from './hooks';
+import { refreshProfile } from './refresh';
+import { storedKey } from './stage';
+import { summaryOf } from './store';
+
+const SYNC_KEY = ['snapshot'];
+
+/** The one network query behind all stored entries. It runs again once it is a minute old. */
+export function useSync(options) {
+  const { userId } = useStage();
+  return useQuery({
+    queryKey: SYNC_KEY,
+    queryFn: () => refreshProfile(userId).then(() => true),
+    enabled: Boolean(userId),
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
+    ...options,
+  });
+}
+
+const entryQuery = ({ userId, queryClient }, name) => ({
+  queryKey: storedKey(name),
+  async queryFn() {
+    const stored = await readEntry(userId, name);
+    // A refresh may have landed during the read.
+    const entry = queryClient.getQueryData(storedKey(name)) ?? stored;
+    if (!entry && summaryOf(userId)?.etag) {
+      // The server would answer "unchanged" and leave the damaged entry missing.
+      forgetEtag(userId);
+      queryClient.refetchQueries({ queryKey: SYNC_KEY });
+    }
+    return entry;
+  },
+  networkMode: 'always',
+  staleTime: Infinity,
+});
+
+/**
+ * One entry of the profile's snapshot, from memory or the phone, in the shape that `QueryView`
+ * takes. Only while there is no data does it follow the network. `data` is null once it is known
+ * not to exist.
+ */
+export function useStored(name, select) {
+  const stage = useStage();
+  const pick = useCallback(
+    (entry) => (entry && select ? (select(entry) ?? null) : entry),
+    [select],
+  );
+  const { data, isPending } = useQuery({ ...entryQuery(stage, name), select: pick });
+  const sync = useSync({ refetchOnMount: false, retryOnMount: false, subscribed: !data });
+  if (data) return { data };
+  if (isPending || sync.isFetching) return { data: undefined };
+  const { isSuccess, error, isPaused, refetch } = sync;
+  return { data: isSuccess ? null : undefined, error, isPaused, refetch };
+}
+
+const valuesOf = (queries) => queries.map(({ data }) => data);
+
+/** Several entries' values: undefined while being read, null when missing. */
+export function useStoredMany(names) {
+  const stage = useStage();
+  return useQueries({ queries: names.map((name) => entryQuery(stage, name)), combine: valuesOf });
+}

@@ -1,0 +1,38 @@
+import { defineTexts } from './i18n/translate';
+
+export const texts = defineTexts('shared', {
+  en: {
+    loading: 'Loading…',
+    retry: 'Try again',
+    cancel: 'Cancel',
+    unreachable: 'The server cannot be reached.',
+    serverFault: 'Something went wrong on our side.',
+    unexpected: 'That did not work.',
+    offlineSubmissions: 'You are offline, so nothing can be sent.',
+    offlineEmpty: 'You are offline. This will load when you reconnect.',
+    lastUpdated: 'Last updated {{moment}}',
+    gone: 'This is no longer available.',
+    sendingAs: 'Sending as {{name}}',
+    discardTitle: 'Discard what you entered?',
+    discardDetail: 'It has not been sent.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  hr: {
+    loading: 'Učitavanje…',
+    retry: 'Pokušaj ponovno',
+    cancel: 'Odustani',
+    unreachable: 'Poslužitelj nije dostupan.',
+    serverFault: 'Došlo je do pogreške na našoj strani.',
+    unexpected: 'Radnja nije uspjela.',
+    offlineSubmissions: 'Niste povezani s internetom pa slanje nije moguće.',
+    offlineEmpty: 'Niste povezani s internetom. Podaci će se učitati kad se povežete.',
+    lastUpdated: 'Zadnje ažuriranje {{moment}}',
+    gone: 'Ovo više nije dostupno.',
+    sendingAs: 'Šaljete kao {{name}}',
+    discardTitle: 'Odbaciti unesene podatke?',
+    discardDetail: 'Još nisu poslani.',
+    discard: 'Odbaci',
+    keepEditing: 'Nastavi unos',
+  },
+});

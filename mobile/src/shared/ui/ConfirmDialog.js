@@ -1,0 +1,57 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { Dialog, useTheme } from 'react-native-paper';
+import { useTexts } from '../i18n/translate';
+import { texts } from '../texts';
+import { radius, space } from '../theme/palette';
+import { themedStyles } from '../theme/styles';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/**
+ * A question with one action. Render it only while it is asked. The platform's modal holds it,
+ * since that keeps the focus inside and answers Escape and Android's back button.
+ */
+export function ConfirmDialog(props) {
+  const { title, detail, confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel } = props;
+  const t = useTexts(texts);
+  const styles = useStyles();
+  const { backdrop } = useTheme().colors;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
+      <View style={[styles.backdrop, { backgroundColor: backdrop }]}>
+        <ScrollView style={styles.dialog}>
+          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+          <Dialog.Content style={styles.content}>
+            <Text>{detail}</Text>
+            <Button
+              testID="dialog-confirm"
+              label={confirmLabel}
+              danger={danger}
+              busy={busy}
+              onPress={onConfirm}
+            />
+            <Button
+              testID="dialog-cancel"
+              variant="outlined"
+              label={cancelLabel ?? t('cancel')}
+              onPress={onCancel}
+            />
+          </Dialog.Content>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    borderRadius: radius.l,
+    backgroundColor: colors.card,
+  },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  content: { gap: space.m },
+}));

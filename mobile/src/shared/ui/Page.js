@@ -1,0 +1,44 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardScroll } from '../device/KeyboardScroll';
+import { space } from '../theme/palette';
+import { ConnectionBanner } from './ConnectionBanner';
+
+/** Page padding that also clears the home bar. */
+export function usePagePadding() {
+  const { bottom } = useSafeAreaInsets();
+  return { padding: space.page, paddingBottom: space.page + bottom };
+}
+
+/** A padded column that scrolls and stays clear of the keyboard. */
+export function Scroll({ children, ...props }) {
+  return (
+    <KeyboardScroll contentContainerStyle={[styles.column, usePagePadding()]} {...props}>
+      {children}
+    </KeyboardScroll>
+  );
+}
+
+const FocusedBanner = (props) => useIsFocused() && <ConnectionBanner {...props} />;
+
+/**
+ * Every screen's frame: the header's `title`, the connection banner, and a `Scroll`. Pass
+ * `scroll={false}` when the children bring a `List` or a `Scroll` of their own. Opening a page
+ * refreshes a profile whose data has gone stale, unless `refreshes` is false.
+ */
+export function Page({ title, scroll = true, refreshes = true, children }) {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    if (title !== undefined) navigation.setOptions({ title });
+  }, [navigation, title]);
+  return (
+    <View style={styles.page}>
+      <FocusedBanner refreshes={refreshes} />
+      {scroll ? <Scroll>{children}</Scroll> : children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 }, column: { gap: space.l } });
