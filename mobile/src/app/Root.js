@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useProfileStore } from '../shared/profiles/store';
+import { Stage } from './Stage';
+import { startApp } from './start';
+import { Themed } from './Themed';
+
+export function Root() {
+  useEffect(startApp, []);
+  const stage = useProfileStore((state) => state.stage);
+  return (
+    <SafeAreaProvider>
+      <Themed>{stage && <Stage key={stage.key} stage={stage} />}</Themed>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ProfileButton } from '../entities/profile/ProfileButton';
+import { screenNamed } from './loadScreen';
+import { OPEN_ROUTES, PROFILE_ROUTES } from './routes';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  title: '',
+  headerTitleAlign: 'center',
+  headerTitleStyle: { fontSize: 17, fontWeight: '600' },
+  headerBackButtonDisplayMode: 'minimal',
+};
+const WITH_PROFILE = { headerRight: () => <ProfileButton /> };
+
+const screen = (name, options) => (
+  <Screen key={name} name={name} getComponent={() => screenNamed(name)} options={options} />
+);
+
+export function Stack({ isSignedIn }) {
+  return (
+    <Navigator screenOptions={SCREEN_OPTIONS}>
+      {isSignedIn && PROFILE_ROUTES.map((name) => screen(name, WITH_PROFILE))}
+      {OPEN_ROUTES.map((name) => screen(name))}
+    </Navigator>
+  );
+}

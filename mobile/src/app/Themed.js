@@ -1,0 +1,18 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { PaletteContext } from '../shared/theme/styles';
+import { createTheme } from '../shared/theme/themes';
+
+/** Follows the system's light or dark mode. */
+export function Themed({ children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useMemo(() => createTheme(scheme), [scheme]);
+  return (
+    <ThemeProvider theme={theme}>
+      <StatusBar style="auto" />
+      <PaletteContext value={theme.palette}>{children}</PaletteContext>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,35 @@
+/** Reachable whether or not a profile is on screen, since adding one signs nobody out. */
+export const OPEN_ROUTES = [
+  'SignIn',
+  'Register',
+  'Verify',
+  'ForgotPassword',
+  'ResetPassword',
+  'Profiles',
+  'ManageProfile',
+];
+
+export const PROFILE_ROUTES = [
+  'Home',
+  'LinkMeter',
+  'ConfirmLink',
+  'MeterDetail',
+  'AllMeters',
+  'ConsumptionYears',
+  'ConsumptionTable',
+  'BillDetail',
+  'PaymentBarcode',
+  'OpenBills',
+  'DeliveryMethod',
+  'SubmitReading',
+  'ChangeAddress',
+  'TransferOwnership',
+  'Guests',
+  'SolarProject',
+  'Messages',
+  'Message',
+  'Settings',
+  'ChangePassword',
+  'ChangeEmail',
+  'Devices',
+];

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { useTexts } from '../../shared/i18n/translate';
+import { space } from '../../shared/theme/palette';
+import { Icon } from '../../shared/ui/Icon';
+import { Segments } from '../../shared/ui/Segments';
+import { Text } from '../../shared/ui/Text';
+import { KIND_LOOKS } from './describe';
+import { MeterStanding } from './MeterStanding';
+import { texts } from './texts';
+
+export const tabsOf = ({ role }) =>
+  ['consumption', 'bills', 'readings', 'contract'].filter(
+    (tab) => role === 'holder' || tab !== 'readings',
+  );
+
+/** Which meter this is, and the control that moves between its sections. */
+export function MeterTabs({ meter, tab, onChange }) {
+  const t = useTexts(texts);
+  const { icon, tone } = KIND_LOOKS[meter.kind];
+  const options = tabsOf(meter).map((value) => ({
+    value,
+    label: t(value),
+    testID: `tab-${value}`,
+  }));
+  return (
+    <View style={styles.top}>
+      <View style={styles.identity}>
+        <Icon name={icon} tone={tone} size={16} />
+        <Text variant="detail">{`${t(meter.kind)} • ${meter.code}`}</Text>
+        <MeterStanding meter={meter} />
+      </View>
+      <Segments label={t('tabs')} options={options} value={tab} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: 2, gap: space.s },
+  identity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+});

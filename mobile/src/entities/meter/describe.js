@@ -1,0 +1,21 @@
+import { contractState } from '@utility-account/rules/meters.js';
+import { useTexts } from '../../shared/i18n/translate';
+import { texts } from './texts';
+
+export const KIND_LOOKS = {
+  electricity: { icon: 'flash', tone: 'info' },
+  gas: { icon: 'flame', tone: 'warning' },
+};
+
+/** 'Ilica 10' of 'Ilica 10, 10000 Zagreb'. */
+export const streetOf = ({ address }) => address.split(',')[0];
+
+/** A cached contract ends on its day too, without waiting for the server to say so. */
+export const isActive = ({ contract }, today) =>
+  contract.state === 'active' && contractState(contract, today) === 'active';
+
+/** Whether this profile may submit anything for the meter. */
+export const canChange = (meter, today) => meter.role === 'holder' && isActive(meter, today);
+
+/** Answers a function from 'electricity' or 'gas' to its name. */
+export const useKindName = () => useTexts(texts);

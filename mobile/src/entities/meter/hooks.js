@@ -1,0 +1,18 @@
+import { useCallback, useMemo } from 'react';
+import { meterEntry } from '../../shared/profiles/budget';
+import { useStored, useStoredMany } from '../../shared/profiles/stored';
+
+// Each of these reads the profile's stored snapshot, and makes no request of its own.
+
+/** `{ meters, totalDebtCents, unreadMessages, user, prefs, supplier, paymentsRecordedThrough }` */
+export const useHome = (select) => useStored('home', select);
+
+export const useMeter = (meterId) =>
+  useHome(useCallback(({ meters }) => meters.find(({ id }) => id === meterId), [meterId]));
+
+/** `{ consumption, bills, hasOlderBills, readings, hasOlderReadings }` */
+export const useMeterDetail = (meterId, select) => useStored(meterEntry(meterId), select);
+
+/** The details of several meters, in their order: undefined while being read, null if missing. */
+export const useMeterDetails = (meters) =>
+  useStoredMany(useMemo(() => meters.map(({ id }) => meterEntry(id)), [meters]));

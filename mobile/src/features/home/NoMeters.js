@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTexts } from '../../shared/i18n/translate';
+import { Button } from '../../shared/ui/Button';
+import { EmptyState } from '../../shared/ui/states';
+import { texts } from './texts';
+
+export function NoMeters() {
+  const t = useTexts(texts);
+  const navigation = useNavigation();
+  return (
+    <EmptyState icon="speedometer-outline" title={t('noMeters')} detail={t('noMetersDetail')}>
+      <Button
+        testID="tile-linkMeter"
+        icon="add"
+        label={t('linkMeter')}
+        onPress={() => navigation.navigate('LinkMeter')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,3 @@
+export const startNotifications = () => () => {};
+
+export const launchLink = async () => null;

@@ -1,0 +1,41 @@
+import { defineTexts } from '../../shared/i18n/translate';
+
+export const texts = defineTexts('profiles', {
+  en: {
+    title: 'Profiles',
+    add: 'Add profile',
+    addDetail: 'Look after someone else’s account too. Nobody is signed out.',
+    due: '{{amount}} due',
+    nothingDue: 'Nothing due',
+    signInAgain: 'Sign in again',
+    unread_one: '{{count}} unread message',
+    unread_other: '{{count}} unread messages',
+    current: 'Open now',
+    manage: 'Manage {{name}}',
+    orphanedLink:
+      'That link is for a profile that is not on this phone. Add it, or choose another.',
+    manageTitle: 'Profile',
+    nickname: 'Nickname',
+    nicknameHint: 'Optional, such as “Mama”. It shows only on this phone.',
+    save: 'Save',
+  },
+  hr: {
+    title: 'Profili',
+    add: 'Dodaj profil',
+    addDetail: 'Brinite se i o tuđem korisničkom računu. Nitko se ne odjavljuje.',
+    due: 'Za platiti {{amount}}',
+    nothingDue: 'Nema duga',
+    signInAgain: 'Prijavite se ponovno',
+    unread_one: '{{count}} nepročitana poruka',
+    unread_few: '{{count}} nepročitane poruke',
+    unread_other: '{{count}} nepročitanih poruka',
+    current: 'Trenutačno otvoren',
+    manage: 'Uredi profil {{name}}',
+    orphanedLink:
+      'Poveznica je za profil kojeg nema na ovom telefonu. Dodajte ga ili odaberite drugi.',
+    manageTitle: 'Profil',
+    nickname: 'Nadimak',
+    nicknameHint: 'Neobavezno, npr. „Mama”. Vidi se samo na ovom telefonu.',
+    save: 'Spremi',
+  },
+});

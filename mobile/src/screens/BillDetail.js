@@ -1,0 +1,3 @@
+import { Page } from '../shared/ui/Page';
+
+export const BillDetail = () => <Page />;
