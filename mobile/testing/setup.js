@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { phone } from './phone';
+import { standIn } from './standIn';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-file-system', () => require('./phone').fileSystem);
+jest.mock('expo-linking', () => require('./phone').linking);
+jest.mock('expo-localization', () => require('./phone').localization);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-notifications', () => require('./notifications').notifications);
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+// FlashList draws nothing until it has measured, and here nothing has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
+
+axios.defaults.adapter = standIn.adapter;
+
+beforeEach(async () => {
+  standIn.reset();
+  phone.reset();
+  await AsyncStorage.clear();
+});
