@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addIndex, primary, required, unique } from '../columns.js';
 
 export async function up(db) {
@@ -20,4 +21,20 @@ export async function up(db) {
     .addColumn('subject', 'text', required)
     .execute();
   await addIndex(db, 'officeActions', ['at', 'id']).execute();
+
+  // The back office's lists, each read in pages by time.
+  for (const columns of [
+    ['readAt', 'id'],
+    ['state', 'readAt', 'id'],
+  ]) {
+    await addIndex(db, 'readings', columns).where(sql.ref('source'), '=', 'app').execute();
+  }
+  await addIndex(db, 'requests', ['createdAt', 'id']).execute();
+  await addIndex(db, 'requests', ['state', 'createdAt', 'id']).execute();
+  for (const [table, time] of [
+    ['contracts', 'deliveryChosenAt'],
+    ['users', 'deletionRequestedAt'],
+  ]) {
+    await addIndex(db, table, [time, 'id']).where(time, 'is not', null).execute();
+  }
 }
