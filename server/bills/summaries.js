@@ -1,43 +1,32 @@
+import { sql } from 'kysely';
 import { billStatus } from '#rules/bills.js';
-import { groupBy } from '../groupBy.js';
+import { jsonList, jsonObject } from '../db/json.js';
+import { contractDetail } from '../meters/detail.js';
 
-export const newestFirst = (query) => query.orderBy('issuedAt', 'desc').orderBy('number', 'desc');
+export const NEWEST_FIRST = ['issuedAt', 'number'].map((column) => sql`${sql.ref(column)} desc`);
 
 export const isOpen = (eb) => eb('paidCents', '<', eb.ref('amountCents'));
 
-const COLUMNS = ['id', 'contractId', 'amountCents', 'paidCents', 'dueDate'];
+/** A subquery, for a query on `contracts`. */
+export const billsOfContract = ({ db }) =>
+  db.selectFrom('bills').whereRef('contractId', '=', 'contracts.id');
 
-/** For each contract id, its `lastBill` and `openBills`: all that Home and reminders need. */
-export async function billSummaries({ db, clock }, contractIds) {
-  if (contractIds.length === 0) return new Map();
-  const lastIds = db
-    .selectFrom('contracts')
-    .select((eb) =>
-      newestFirst(eb.selectFrom('bills').select('id').whereRef('contractId', '=', 'contracts.id'))
-        .limit(1)
-        .as('id'),
-    )
-    .where('contracts.id', 'in', contractIds);
-  const bills = (isLast) =>
-    db
-      .selectFrom('bills')
-      .select(COLUMNS)
-      .select((eb) => eb.lit(isLast ? 1 : 0).as('isLast'));
-  const rows = await bills(true)
-    .where('id', 'in', lastIds)
-    .unionAll(bills(false).where('contractId', 'in', contractIds).where(isOpen))
-    .orderBy('dueDate')
-    .orderBy('id')
-    .execute();
+const FIELDS = ['id', 'amountCents', 'paidCents', 'dueDate'];
 
-  const today = clock.today();
-  const show = ({ contractId, isLast, ...bill }) => ({ ...bill, status: billStatus(bill, today) });
-  const summarize = ([contractId, own]) => [
-    contractId,
-    {
-      lastBill: own.filter(({ isLast }) => isLast).map(show)[0],
-      openBills: own.filter(({ isLast }) => !isLast).map(show),
-    },
-  ];
-  return new Map([...groupBy(rows, ({ contractId }) => contractId)].map(summarize));
+export const withBillSummary = contractDetail((ctx) => {
+  const last = billsOfContract(ctx)
+    .select(jsonObject(ctx, FIELDS).as('bill'))
+    .orderBy(sql.join(NEWEST_FIRST))
+    .limit(sql.lit(1));
+  const open = jsonList(ctx, billsOfContract(ctx).where(isOpen), FIELDS, ['dueDate', 'id']);
+  return [last.as('lastBill'), open.as('openBills')];
+});
+
+/** All that Home and reminders need of the bills of a contract from `withBillSummary`. */
+export function showBillSummary({ lastBill, openBills }, today) {
+  const show = (bill) => Object.assign(bill, { status: billStatus(bill, today) });
+  return {
+    lastBill: lastBill && show(JSON.parse(lastBill)),
+    openBills: JSON.parse(openBills).map(show),
+  };
 }

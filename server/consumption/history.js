@@ -1,56 +1,62 @@
+import { sql } from 'kysely';
 import { addMonths } from '#rules/calendar.js';
 import { UNIT_OF_KIND } from '#rules/meters.js';
 import { fromThousandths } from '#rules/quantity.js';
-import { groupBy } from '../groupBy.js';
+import { jsonList } from '../db/json.js';
+import { authorize } from '../meters/access.js';
+import { contractDetail } from '../meters/detail.js';
 
 const MONTHS = 60;
+const QUANTITIES = ['quantity', 'high', 'low', 'exported'];
+const FIGURES = [...QUANTITIES, 'costCents'];
+const BEST_FIRST = ['actual', 'estimated', 'partial'];
 
-/** Adds up the rows of one month. A figure that any of them lacks is unknown, not zero. */
-function showMonth(rows) {
-  const total = (name) =>
-    rows.some((row) => row[name] === null) ? null : rows.reduce((sum, row) => sum + row[name], 0);
-  const entry = {
-    month: rows[0].month,
-    quality: rows.find(({ quality }) => quality !== 'actual')?.quality ?? 'actual',
-  };
-  for (const name of ['quantity', 'high', 'low', 'exported']) {
-    if (total(name) !== null) entry[name] = fromThousandths(total(name));
-  }
-  if (total('costCents') !== null) entry.costCents = total('costCents');
+const withMonths = contractDetail((ctx) => {
+  const upToThis = ctx.db
+    .selectFrom('contracts as earlier')
+    .innerJoin('consumption', 'consumption.contractId', 'earlier.id')
+    .whereRef('earlier.customerId', '=', 'contracts.customerId')
+    .whereRef('earlier.meteringPointId', '=', 'contracts.meteringPointId')
+    .whereRef('earlier.startDate', '<=', 'contracts.startDate');
+  const fields = ['month', 'quality', ...FIGURES, ['isOwn', sql`earlier.id = contracts.id`]];
+  return [jsonList(ctx, upToThis, fields, ['month']).as('months')];
+});
+
+/** Two contracts' shares of one month. A figure that either lacks is unknown, not zero. */
+function addUp(a, b) {
+  const quality = BEST_FIRST.findLast((each) => each === a.quality || each === b.quality);
+  const sum = (name) => [name, a[name] === null || b[name] === null ? null : a[name] + b[name]];
+  return { month: a.month, quality, ...Object.fromEntries(FIGURES.map(sum)) };
+}
+
+function showMonth(row) {
+  const entry = { month: row.month, quality: row.quality };
+  for (const name of QUANTITIES) if (row[name] !== null) entry[name] = fromThousandths(row[name]);
+  if (row.costCents !== null) entry.costCents = row.costCents;
   return entry;
 }
 
-/**
- * For each contract from `contractsOf`, `{ unit, entries }`. A holder's history runs on from
- * their own earlier contracts at the metering point; a guest sees the one contract.
- */
-export async function consumptionOf({ db }, contracts) {
-  if (contracts.length === 0) return new Map();
-  const ids = contracts.map(({ id }) => id);
-  const rows = await db
-    .selectFrom('contracts as shown')
-    .innerJoin('contracts as earlier', (join) =>
-      join
-        .onRef('earlier.customerId', '=', 'shown.customerId')
-        .onRef('earlier.meteringPointId', '=', 'shown.meteringPointId')
-        .onRef('earlier.startDate', '<=', 'shown.startDate'),
-    )
-    .innerJoin('consumption', 'consumption.contractId', 'earlier.id')
-    .selectAll('consumption')
-    .select('shown.id as shownId')
-    .where('shown.id', 'in', ids)
-    .orderBy('month')
-    .execute();
-  const rowsByContract = groupBy(rows, ({ shownId }) => shownId);
-
-  const history = ({ id, role, kind }) => {
-    const visible = (rowsByContract.get(id) ?? []).filter(
-      ({ contractId }) => role === 'holder' || contractId === id,
-    );
-    const tooOld = visible.length > 0 && addMonths(visible.at(-1).month, -MONTHS);
-    const recent = visible.filter(({ month }) => month > tooOld);
-    const entries = [...groupBy(recent, ({ month }) => month).values()].map(showMonth);
-    return [id, { unit: UNIT_OF_KIND[kind], entries }];
-  };
-  return new Map(contracts.map(history));
+/** `rows` are oldest first. */
+function showMonths(rows) {
+  const tooOld = rows.length > 0 && addMonths(rows.at(-1).month, -MONTHS);
+  const months = [];
+  for (const row of rows.filter(({ month }) => month > tooOld)) {
+    months.push(months.at(-1)?.month === row.month ? addUp(months.pop(), row) : row);
+  }
+  return months.map(showMonth);
 }
+
+/** A holder's history runs on from their earlier contracts there; a guest sees the one contract. */
+function showHistory({ role, kind, months }) {
+  const visible = JSON.parse(months).filter(({ isOwn }) => isOwn || role === 'holder');
+  return { unit: UNIT_OF_KIND[kind], entries: showMonths(visible) };
+}
+
+/** For each contract from `contractsOf`, `{ unit, entries }`. */
+export async function consumptionOf(ctx, contracts) {
+  const detailed = await withMonths.addTo(ctx, contracts);
+  return new Map(detailed.map((contract) => [contract.id, showHistory(contract)]));
+}
+
+export const viewConsumption = async (ctx, user, contractId) =>
+  showHistory(await authorize(ctx, user, contractId, 'view', withMonths.find));

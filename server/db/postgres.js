@@ -3,12 +3,14 @@ import pg from 'pg';
 import { statementName } from './prepared.js';
 import { DatabaseAway } from './unavailable.js';
 
-const { INT8, NUMERIC } = pg.types.builtins;
+const { INT8, JSON: JSON_TYPE, NUMERIC } = pg.types.builtins;
 
 // Counts, cents and thousandths all fit a JavaScript number; pg would hand them over as strings.
+// JSON stays text, as it is on SQLite.
+const PARSERS = { [INT8]: Number, [NUMERIC]: Number, [JSON_TYPE]: String };
+
 export const types = {
-  getTypeParser: (oid, format) =>
-    oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid, format),
+  getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
 };
 
 class Client extends pg.Client {

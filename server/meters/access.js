@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { contractState } from '#rules/meters.js';
+import { param, prepared } from '../db/prepared.js';
 import { notFound, Refusal } from '../refusal.js';
 
 const readOnly = () =>
@@ -34,28 +35,38 @@ function grants(db, userId) {
   return held.unionAll(followed).as('grants');
 }
 
-/**
- * The contracts that a user holds or follows, each with its metering point, the user's `role`
- * and its `state` today. Pass `contractId` to ask about one.
- */
-export async function contractsOf({ db, clock }, userId, contractId) {
-  const rows = await db
-    .selectFrom(grants(db, userId))
+const grantedContracts = (db) =>
+  db
+    .selectFrom(grants(db, param('userId')))
     .innerJoin('contracts', 'contracts.id', 'grants.contractId')
     .innerJoin('meteringPoints', 'meteringPoints.id', 'contracts.meteringPointId')
     .innerJoin('customers', 'customers.id', 'contracts.customerId')
     .selectAll('contracts')
     .select(['role', 'linkId', 'code', 'kind', 'registers', 'address', 'fullName as holderName'])
-    .select('customers.email as customerEmail')
-    .$if(Boolean(contractId), (query) => query.where('grants.contractId', '=', contractId))
-    .execute();
+    .select('customers.email as customerEmail');
 
-  const today = clock.today();
+/** Drops what a guest may no longer see, and a guest's view of a contract that they hold. */
+function inForce(rows, today) {
   const held = new Set(rows.filter(({ role }) => role === 'holder').map(({ id }) => id));
   return rows
-    .map((row) => ({ ...row, state: contractState(row, today) }))
+    .map((row) => Object.assign(row, { state: contractState(row, today) }))
     .filter(({ id, role, state }) => role === 'holder' || (state === 'active' && !held.has(id)));
 }
+
+/** Makes a `contractsOf` whose contracts also carry `columns(ctx)`. */
+export function contractFinder(columns) {
+  const granted = (ctx) => grantedContracts(ctx.db).select(columns(ctx));
+  const all = prepared(granted);
+  const one = prepared((ctx) => granted(ctx).where('grants.contractId', '=', param('contractId')));
+  return async (ctx, userId, contractId) =>
+    inForce(await (contractId ? one : all)(ctx, { userId, contractId }), ctx.clock.today());
+}
+
+/**
+ * `contractsOf(ctx, userId)`: the contracts that a user holds or follows, each with its metering
+ * point, the user's `role` and its `state` today. A third argument asks about one contract.
+ */
+export const contractsOf = contractFinder(() => []);
 
 /**
  * The one place that decides what a user may do with a contract, which it answers.
@@ -63,8 +74,8 @@ export async function contractsOf({ db, clock }, userId, contractId) {
  * - `viewAsHolder`: the holder, for what guests never see
  * - `change`: the holder, while the contract is active
  */
-export async function authorize(ctx, user, contractId, action) {
-  const [contract] = contractId ? await contractsOf(ctx, user.id, contractId) : [];
+export async function authorize(ctx, user, contractId, action, find = contractsOf) {
+  const [contract] = contractId ? await find(ctx, user.id, contractId) : [];
   if (!contract) throw notFound();
   if (action !== 'view' && contract.role !== 'holder') throw readOnly();
   if (action === 'change' && contract.state !== 'active') throw inactive();

@@ -1,6 +1,6 @@
 import { debtCents, nextDueBill, ownOpenBills } from '#rules/bills.js';
 import { UNIT_OF_KIND } from '#rules/meters.js';
-import { billSummaries } from '../bills/summaries.js';
+import { showBillSummary, withBillSummary } from '../bills/summaries.js';
 import { countUnread } from '../messages/inbox.js';
 
 function showContract(contract) {
@@ -18,7 +18,7 @@ function showContract(contract) {
   };
 }
 
-function showMeter(contract, { lastBill = null, openBills = [] } = {}) {
+function showMeter(contract, { lastBill, openBills }) {
   const { id, code, kind, registers, address, role, holderName } = contract;
   return {
     id,
@@ -46,18 +46,21 @@ const byPlace = (a, b) =>
   collator.compare(a.code, b.code) ||
   collator.compare(b.startDate, a.startDate);
 
-/** Contracts from `contractsOf`, as the API's meters. */
-export async function showMeters(ctx, contracts) {
-  const ids = contracts.map(({ id }) => id);
-  const summaries = await billSummaries(ctx, ids);
-  return contracts.toSorted(byPlace).map((each) => showMeter(each, summaries.get(each.id)));
+function asMeters({ clock }, summarized) {
+  const today = clock.today();
+  return summarized.toSorted(byPlace).map((each) => showMeter(each, showBillSummary(each, today)));
 }
 
-/** What Home shows. */
+/** Contracts from `contractsOf`, as the API's meters. */
+export const showMeters = async (ctx, contracts) =>
+  asMeters(ctx, await withBillSummary.addTo(ctx, contracts));
+
+/** What Home shows. A caller that has the user's `contracts` already passes them. */
 export async function overview(ctx, user, contracts) {
-  const [meters, unreadMessages] = await Promise.all([
-    showMeters(ctx, contracts),
+  const [summarized, unreadMessages] = await Promise.all([
+    contracts ? withBillSummary.addTo(ctx, contracts) : withBillSummary.find(ctx, user.id),
     countUnread(ctx, user),
   ]);
+  const meters = asMeters(ctx, summarized);
   return { meters, totalDebtCents: debtCents(ownOpenBills(meters)), unreadMessages };
 }
