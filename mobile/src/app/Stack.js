@@ -8,7 +8,7 @@ const { Navigator, Screen } = createNativeStackNavigator();
 const SCREEN_OPTIONS = {
   title: '',
   headerTitleAlign: 'center',
-  headerTitleStyle: { fontSize: 17, fontWeight: '600' },
+  headerTitleStyle: { fontFamily: 'System', fontSize: 17, fontWeight: '600' },
   headerBackButtonDisplayMode: 'minimal',
 };
 const WITH_PROFILE = { headerRight: () => <ProfileButton /> };

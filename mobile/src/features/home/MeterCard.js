@@ -1,21 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { nextDueBill, overdueCents } from '@utility-account/rules/bills.js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BillStatus } from '../../entities/bill/BillStatus';
-import { isActive } from '../../entities/meter/describe';
-import { MeterRow } from '../../entities/meter/MeterRow';
+import { isActive, KIND_LOOKS, useKindName } from '../../entities/meter/describe';
 import { MeterStanding } from '../../entities/meter/MeterStanding';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
 import { space } from '../../shared/theme/palette';
+import { themedStyles } from '../../shared/theme/styles';
 import { useToday } from '../../shared/today';
+import { cardStyle } from '../../shared/ui/Card';
+import { RoundIcon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
+import { Touchable } from '../../shared/ui/Touchable';
 import { texts } from './texts';
 
 function LastBill({ bill }) {
   const t = useTexts(texts);
   const format = useFormat();
+  const styles = useStyles();
   if (!bill) return <Text variant="detail">{t('noBills')}</Text>;
   return (
     <View style={styles.bill}>
@@ -46,34 +50,43 @@ function NextDue({ openBills, today }) {
 }
 
 export const MeterCard = memo(function MeterCard({ meter, Trend }) {
+  const styles = useStyles();
   const navigation = useNavigation();
+  const kindName = useKindName();
   const today = useToday();
   const active = isActive(meter, today);
+  const { icon, tone } = KIND_LOOKS[meter.kind];
   return (
-    <MeterRow
-      meter={meter}
+    <Touchable
       testID={active ? 'meter-card' : 'inactive-card'}
-      trailing={null}
       style={styles.card}
       onPress={() => navigation.navigate('MeterDetail', { meterId: meter.id })}
     >
+      <View style={styles.identity}>
+        <RoundIcon name={icon} tone={tone} />
+        <View style={styles.words}>
+          <Text variant="strong">{meter.address}</Text>
+          <Text variant="detail">{`${kindName(meter.kind)} • ${meter.code}`}</Text>
+        </View>
+      </View>
       <MeterStanding meter={meter} style={styles.standing} />
       <LastBill bill={meter.lastBill} />
       <NextDue openBills={meter.openBills} today={today} />
       {active && <Trend meter={meter} />}
-    </MeterRow>
+    </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start' },
-  standing: { alignSelf: 'flex-start', marginTop: 4 },
+const useStyles = themedStyles((colors) => ({
+  card: { ...cardStyle(colors), paddingVertical: space.m, gap: 4 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.m, marginBottom: 4 },
+  words: { flex: 1, gap: 2 },
+  standing: { alignSelf: 'flex-start' },
   bill: {
-    marginTop: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.xs,
   },
-});
+}));

@@ -14,10 +14,13 @@ const PREFIX = `${ANY_VERSION}1.`;
 
 const keyOf = (userId, name) => `${PREFIX}${userId}.${name}`;
 
+/** A field that each kind of entry must have, to tell it from damage that still parses. */
+const MARKS = { home: 'meters', inbox: 'messages', summary: 'updatedAt', meter: 'bills' };
+
 /** `name` is 'home', 'inbox', 'summary' or a `meterEntry`. Null when missing or damaged. */
 export async function readEntry(userId, name) {
   const value = await readStored(keyOf(userId, name));
-  return typeof value === 'object' ? value : null;
+  return value?.[MARKS[name.split('.')[0]]] ? value : null;
 }
 
 export const allowance = () => CACHE_BUDGET / Math.max(1, signedInProfiles().length);

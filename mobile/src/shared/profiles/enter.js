@@ -29,7 +29,7 @@ export async function switchProfile(userId, above = []) {
   raiseStage({
     userId,
     client: clientOf(userId),
-    home: Array.isArray(home?.meters) ? home : null,
+    home,
     routes: [{ name: 'Home' }, ...above],
   });
   // Later than every other profile's, even if the phone's clock has been set back.

@@ -1,0 +1,238 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { navigate, openApp, restartApp, routeNames, setOnline, settle } from '../../../testing/app';
+import { phone } from '../../../testing/phone';
+import {
+  people,
+  plainStorage,
+  press,
+  rendered,
+  snapshotOf,
+  switchTo,
+} from '../../../testing/profiles';
+import { standIn } from '../../../testing/standIn';
+import { addProfile, switchProfile } from './enter';
+import { removeProfile, signOut } from './leave';
+import { refreshProfile } from './refresh';
+import { currentStage, findProfile, storedProfiles } from './store';
+
+let ana, mama, ivo;
+beforeEach(async () => {
+  [ana, mama, ivo] = await people('Ana', 'Mama', 'Ivo');
+});
+
+describe('switching', () => {
+  test('leaves no render, back route, draft or memory of the last profile', async () => {
+    await openApp(ana, mama);
+    await navigate('ManageProfile', { userId: ana.user.id });
+    fireEvent.changeText(screen.getByTestId('nickname'), 'Half a word');
+    const { queryClient } = currentStage();
+
+    await act(() => switchProfile(mama.user.id));
+    await settle();
+
+    expect(rendered()).toContain(mama.address);
+    expect(rendered()).not.toMatch(/Ana|Half a word/);
+    expect(routeNames()).toEqual(['Home']);
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
+  test('opens the switcher with no request, and Home without waiting for one', async () => {
+    await openApp(ana, mama);
+    standIn.reset();
+    await press(screen.getByTestId('profile-button'));
+    expect(screen.getAllByTestId('profile-row')[1]).toHaveTextContent(
+      /Mama Testić.*OIB •{7}\d{4}.*€ due/,
+    );
+    expect(standIn.calls).toEqual([]);
+
+    const answer = standIn.hold(snapshotOf(mama));
+    await press(screen.getByText(mama.fullName));
+
+    expect(screen.getByTestId('meter-card')).toHaveTextContent(mama.address, { exact: false });
+    answer.release();
+  });
+
+  test("A's late answer reaches neither B's screen nor B's stored cache", async () => {
+    await openApp(ana, mama);
+    await standIn.changeRow('meteringPoints', ana.meters[0].meteringPointId, { address: 'Late 1' });
+    const answer = standIn.hold(snapshotOf(ana));
+    const refreshing = refreshProfile(ana.user.id);
+    await answer.arrived;
+
+    await switchTo(mama);
+    await act(() => (answer.release(), refreshing));
+
+    expect(rendered()).not.toContain('Late 1');
+    expect(await plainStorage(mama.user.id)).not.toContain('Late 1');
+    expect(await plainStorage(ana.user.id)).toContain('Late 1');
+  });
+
+  test('an older answer never replaces a newer one', async () => {
+    await openApp(ana);
+    const { meteringPointId } = ana.meters[0];
+    await standIn.changeRow('meteringPoints', meteringPointId, { address: 'Older 1' });
+    const older = standIn.hold(snapshotOf(ana));
+    const refreshing = refreshProfile(ana.user.id);
+    await older.arrived;
+    await standIn.changeRow('meteringPoints', meteringPointId, { address: 'Newer 1' });
+
+    await act(() => refreshProfile(ana.user.id));
+    await act(() => (older.release(), refreshing));
+    await settle();
+
+    expect(rendered()).toContain('Newer 1');
+  });
+
+  test('a write begun as A finishes as A, its retry too', async () => {
+    await openApp(ana, mama);
+    const { client } = currentStage();
+    const send = () => client.put('/prefs', { newInvoice: true, reminders: true, offers: false });
+    standIn.fail('serverError');
+    await expect(send()).rejects.toMatchObject({ kind: 'server' });
+    standIn.fail(null);
+
+    await switchTo(mama);
+    await send();
+
+    const writes = standIn.calls.filter(({ url }) => url === '/prefs');
+    expect(writes.map(({ token }) => token)).toEqual([ana.token, ana.token]);
+  });
+
+  test('A to B to C in quick succession ends in C, even when B is read last', async () => {
+    await openApp(ana, mama, ivo);
+    let finishReading;
+    AsyncStorage.getItem.mockImplementationOnce(
+      () => new Promise((done) => (finishReading = done)),
+    );
+    const toMama = switchProfile(mama.user.id);
+
+    await act(() => switchProfile(ivo.user.id));
+    await act(() => (finishReading(null), toMama));
+    await settle();
+
+    expect(rendered()).toContain(ivo.address);
+    expect(storedProfiles()[0].userId).toBe(ivo.user.id);
+  });
+
+  test('adding a stored user switches to them, and adding can be cancelled', async () => {
+    await openApp(ana, mama);
+    await press(screen.getByTestId('profile-button'));
+    await press(screen.getByTestId('add-profile'));
+    expect(routeNames()).toEqual(['Home', 'Profiles', 'SignIn']);
+
+    fireEvent.changeText(screen.getByTestId('sign-in-email'), mama.email);
+    fireEvent.changeText(screen.getByTestId('sign-in-password'), mama.password);
+    await press(screen.getByTestId('sign-in-submit'));
+
+    expect(rendered()).toContain(mama.address);
+    expect(storedProfiles().map(({ status }) => status)).toEqual(['signedIn', 'signedIn']);
+  });
+});
+
+describe('a refused token', () => {
+  test('sends that profile alone to Sign in, and someone else signing in there inherits nothing', async () => {
+    await openApp(ana, mama);
+    await standIn.endSession(ana);
+
+    await restartApp();
+
+    expect(routeNames()).toEqual(['SignIn']);
+    expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue(ana.email);
+    expect(findProfile(mama.user.id).status).toBe('signedIn');
+
+    const answer = standIn.hold(snapshotOf(ivo));
+    await act(() => addProfile(ivo));
+    await settle();
+    expect(rendered()).not.toContain(ana.address);
+    answer.release();
+  });
+
+  test('changes nothing when it comes late, for an old token', async () => {
+    await openApp(ana);
+    await standIn.endSession(ana);
+    const refusal = standIn.hold(snapshotOf(ana));
+    const refreshing = refreshProfile(ana.user.id).catch((error) => error.status);
+    await refusal.arrived;
+    await act(async () => addProfile(await standIn.signIn(ana)));
+
+    refusal.release();
+
+    expect(await refreshing).toBe(401);
+    await settle();
+    expect([findProfile(ana.user.id).status, routeNames()]).toEqual(['signedIn', ['Home']]);
+  });
+
+  test.each(['serverError', 'unreachable'])('is not what %s means', async (mode) => {
+    await openApp(ana);
+    standIn.fail(mode);
+
+    await expect(refreshProfile(ana.user.id)).rejects.toThrow();
+
+    expect(findProfile(ana.user.id).status).toBe('signedIn');
+  });
+
+  test('on one phone leaves the same user signed in on another', async () => {
+    const otherPhone = await standIn.signIn(ana);
+    await openApp(ana);
+
+    await standIn.endSession(otherPhone);
+    await restartApp();
+
+    expect(routeNames()).toEqual(['Home']);
+  });
+});
+
+describe('a link', () => {
+  const billOf = ({ user, meters: [meter] }) =>
+    `utilityaccount://profiles/${user.id}/meters/${meter.id}/bills/${meter.bills[0].id}`;
+  const open = (url) => act(async () => phone.openUrl(url)).then(settle);
+
+  test('switches profile first, from a warm or a cold start', async () => {
+    await openApp(ana, mama);
+    await open(billOf(mama));
+    expect([currentStage().userId, routeNames()]).toEqual([mama.user.id, ['Home', 'BillDetail']]);
+
+    phone.launchUrl = billOf(ana);
+    await restartApp();
+    expect([currentStage().userId, routeNames()]).toEqual([ana.user.id, ['Home', 'BillDetail']]);
+  });
+
+  test('for a signed-out profile goes on after signing in', async () => {
+    await openApp(ana, mama);
+    await act(() => signOut(mama.user.id));
+
+    await open(billOf(mama));
+    expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue(mama.email);
+    await act(async () => addProfile(await standIn.signIn(mama)));
+    await settle();
+
+    expect([currentStage().userId, routeNames()]).toEqual([mama.user.id, ['Home', 'BillDetail']]);
+  });
+
+  test('for a removed profile says so', async () => {
+    await openApp(ana, mama);
+    await act(() => removeProfile(mama.user.id));
+
+    await open(billOf(mama));
+
+    expect(screen.getByText(/not on this phone/)).toBeOnTheScreen();
+  });
+});
+
+test('months later and offline, every profile opens from its cache, unvisited meters too', async () => {
+  await openApp(ana, mama);
+  standIn.fail('unreachable');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 200 * 24 * 3600 * 1000);
+  await restartApp();
+  await setOnline(false);
+
+  await switchTo(mama);
+  await navigate('MeterDetail', { meterId: mama.meters[0].id, tab: 'bills' });
+
+  expect(screen.getByTestId('bill-row')).toHaveTextContent(/Overdue/);
+  expect(screen.getByTestId('connection-banner')).toHaveTextContent(/offline.*Last updated/);
+  Date.now.mockRestore();
+  await setOnline(true);
+  expect(screen.queryByTestId('connection-banner')).toBeNull();
+});
