@@ -1,26 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
+import { remainingCents } from '@utility-account/rules/bills.js';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
+import { space } from '../../shared/theme/palette';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
+import { KIND_LOOKS, streetOf, useKindName } from '../meter/describe';
 import { BillStatus } from './BillStatus';
 import { texts } from './texts';
 
-/** A bill that opens its detail. Pass `meter` in a list that mixes meters. */
-export function BillRow({ bill, meter }) {
+function Row({ bill, meterId, children, ...props }) {
   const t = useTexts(texts);
   const format = useFormat();
   const navigation = useNavigation();
   return (
     <ListRow
       testID="bill-row"
-      title={format.money(bill.amountCents)}
-      detail={format.period(bill.periodFrom, bill.periodTo)}
-      trailing={<BillStatus bill={bill} />}
-      onPress={() => navigation.navigate('BillDetail', { meterId: bill.meterId, billId: bill.id })}
+      titleStyle={styles.amount}
+      trailing={null}
+      onPress={() => navigation.navigate('BillDetail', { meterId, billId: bill.id })}
+      {...props}
     >
-      <Text variant="detail">{t('due', { day: format.day(bill.dueDate) })}</Text>
-      {meter && <Text variant="detail">{meter.address}</Text>}
+      <View style={styles.standing}>
+        <Text variant="detail">{t('due', { day: format.day(bill.dueDate) })}</Text>
+        <BillStatus bill={bill} />
+      </View>
+      {children}
     </ListRow>
   );
 }
+
+/** One of a meter's bills, by its amount and period. It opens the bill. */
+export function BillRow({ bill }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const remaining = remainingCents(bill);
+  return (
+    <Row
+      bill={bill}
+      meterId={bill.meterId}
+      icon="receipt-outline"
+      title={format.money(bill.amountCents)}
+      detail={format.period(bill.periodFrom, bill.periodTo)}
+    >
+      {remaining > 0 && remaining !== bill.amountCents && (
+        <Text variant="label">{t('left', { amount: format.money(remaining) })}</Text>
+      )}
+    </Row>
+  );
+}
+
+/** One of a meter's `openBills` in a list of several meters', by what is still owed. */
+export function OpenBillRow({ bill, meter }) {
+  const format = useFormat();
+  const kindName = useKindName();
+  return (
+    <Row
+      bill={bill}
+      meterId={meter.id}
+      {...KIND_LOOKS[meter.kind]}
+      title={format.money(remainingCents(bill))}
+      detail={`${kindName(meter.kind)} • ${streetOf(meter)}`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'] },
+  standing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+    rowGap: 2,
+  },
+});
