@@ -43,6 +43,7 @@ test('a period is in Zagreb days, both included, and bad paging names its field'
     'from=2.10.',
     'to=9999-12-31',
     'state=new',
+    'status=accepted',
   ]) {
     const { status, body } = await office.get(`/readings?${query}`);
     assert.deepEqual([status, Object.keys(body.fields)], [422, [query.split('=')[0]]]);

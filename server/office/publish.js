@@ -9,7 +9,7 @@ import { importApart } from '../imports/importApart.js';
 import { KINDS } from '../imports/kinds/index.js';
 import { MAX_FILE_BYTES } from '../imports/limits.js';
 import { ImportRefused } from '../imports/problems.js';
-import { invalidInput, Refusal } from '../refusal.js';
+import { Refusal } from '../refusal.js';
 
 const MAX_FILES = 20;
 
@@ -72,19 +72,9 @@ function brokenUpload(request, error) {
   return error;
 }
 
-/** A misspelled `dryRun` must not publish. */
-async function refuseUnknownOptions({ query }) {
-  const options = Object.keys(querystring.fields);
-  const unknown = Object.keys(query).find((name) => !options.includes(name));
-  if (unknown === undefined) return;
-  const listed = options.join(', ');
-  throw invalidInput({ [unknown]: { en: `The options are ${listed}`, hr: `Opcije su ${listed}` } });
-}
-
 /** What `utility-account import` does, over HTTP. */
 export async function publishRoute(api, ctx) {
   await api.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: MAX_FILES } });
-  api.addHook('preValidation', refuseUnknownOptions);
   const summary = 'Publish contracts, consumption, bills, payments and readings, all or nothing';
   api.post('/imports', { schema: { summary, querystring, files: KINDS } }, (request) =>
     publish(ctx, request),

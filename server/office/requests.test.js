@@ -82,6 +82,22 @@ test("an address change moves the person, not the meter, and an older one can't 
   assert.equal((await ana.get('/meters')).body.meters[0].address, 'Ilica 10, 10000 Zagreb');
 });
 
+test("a new address holds under each of a person's numbers, until the office resets it", async (t) => {
+  const { office, household, ana, act, move } = await start(t);
+  const second = await household({ registered: false, oib: ana.oib, email: ana.email });
+  const [{ code }] = second.meters;
+  await ana.post('/meters/link', { code, customerNumber: second.customer.number });
+  await act(await move(), 'complete');
+  await office.post(`/customers/${ana.customer.number}/reset-address`);
+
+  const addressOf = async ({ customer }) =>
+    (await office.get(`/customers/${customer.number}`)).body.residentialAddress;
+  assert.deepEqual(
+    [await addressOf(ana), await addressOf(second)],
+    ['Ilica 10, 10000 Zagreb', 'Riva 12a, 21000 Split'],
+  );
+});
+
 test('a transfer ends the contract, stores one final reading and ends guest access', async (t) => {
   const { office, ana, meterId, household, transfer } = await start(t);
   const guest = await household({ meters: [], follows: [meterId] });

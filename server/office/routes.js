@@ -2,6 +2,7 @@ import { DOCUMENTS } from '#rules/attachments.js';
 import { sendFile } from '../files/send.js';
 import { acceptUploads } from '../files/uploads.js';
 import { bearerToken } from '../http/api.js';
+import { invalidInput } from '../refusal.js';
 import { ACTIONS, perform } from './actions.js';
 import { authenticateOffice } from './actions/tokens.js';
 import { publishRoute } from './publish.js';
@@ -36,6 +37,18 @@ async function addRoute(api, ctx, action) {
   });
 }
 
+const UNKNOWN = { en: 'This call takes no such field', hr: 'Ovaj poziv ne prima to polje' };
+
+/** Ignored, a misspelled `dryRun` would publish, and a misspelled filter would list everything. */
+async function refuseUnknownFields({ query, body, routeOptions: { schema } }) {
+  const unknownIn = (given, known) =>
+    Object.keys(typeof given === 'object' ? (given ?? {}) : {}).find(
+      (name) => !Object.hasOwn(known?.fields ?? {}, name),
+    );
+  const name = unknownIn(query, schema.querystring) ?? unknownIn(body, schema.body ?? schema.form);
+  if (name !== undefined) throw invalidInput({ [name]: UNKNOWN });
+}
+
 async function officeApi(api, ctx) {
   // `public` turns off the customer's session, for which the hook below stands in.
   api.addHook('onRoute', (route) => {
@@ -45,6 +58,7 @@ async function officeApi(api, ctx) {
   api.addHook('onRequest', async (request) => {
     request.actor = await authenticateOffice(ctx, bearerToken(request));
   });
+  api.addHook('preValidation', refuseUnknownFields);
 
   // Each has a scope of its own, since only some read multipart forms.
   api.register((scope) => publishRoute(scope, ctx));

@@ -33,6 +33,16 @@ async function showCustomer({ db, clock }, customer) {
   };
 }
 
+async function resetAddress(ctx, input) {
+  const { id, residentialAddress } = await findCustomer(ctx, input.customer);
+  await ctx.db
+    .updateTable('customers')
+    .set({ changedAddress: null })
+    .where('id', '=', id)
+    .execute();
+  return { residentialAddress };
+}
+
 export const customerActions = [
   {
     command: 'customers show <customer>',
@@ -41,6 +51,13 @@ export const customerActions = [
     input: { customer: customerNumber() },
     readOnly: true,
     run: async (ctx, { customer }) => showCustomer(ctx, await findCustomer(ctx, customer)),
+  },
+  {
+    command: 'customers reset-address <customer>',
+    route: 'POST /customers/:customer/reset-address',
+    summary: 'Let imports set the residential address again, after a completed address change',
+    input: { customer: customerNumber() },
+    run: resetAddress,
   },
   {
     command: 'links code <customer>',
