@@ -28,7 +28,14 @@ export async function routes(api, ctx) {
 
   api.post(
     '/readings',
-    { schema: { summary: 'Submit a reading, as JSON or as multipart with a photo', body } },
+    {
+      schema: {
+        summary: 'Submit a reading, as JSON or as multipart with a photo',
+        body,
+        form: body,
+        files: [METER_PHOTO.field],
+      },
+    },
     async ({ user, body, uploads }, reply) =>
       reply.status(201).send({ reading: await submitReading(ctx, user, body, uploads) }),
   );

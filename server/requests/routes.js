@@ -37,7 +37,7 @@ export async function routes(api, ctx) {
         requestsOf(ctx, user),
         residentOf(ctx, user),
       ]);
-      return { requests, linked: Boolean(resident), currentAddress: resident?.address ?? null };
+      return { requests, currentAddress: resident?.address ?? null };
     },
   );
 
@@ -47,6 +47,8 @@ export async function routes(api, ctx) {
       schema: {
         summary: 'Ask for an address change or an ownership transfer, as multipart with 1–2 files',
         body,
+        form: body,
+        files: [DOCUMENTS.field],
       },
     },
     async ({ user, body, uploads }, reply) =>

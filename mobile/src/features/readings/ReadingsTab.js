@@ -1,1 +1,73 @@
-export const ReadingsTab = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { canChange } from '../../entities/meter/describe';
+import { useMeterDetail } from '../../entities/meter/hooks';
+import { describeError } from '../../shared/api/errors';
+import { useOnline } from '../../shared/api/online';
+import { useTexts } from '../../shared/i18n/translate';
+import { useToday } from '../../shared/today';
+import { Button } from '../../shared/ui/Button';
+import { List } from '../../shared/ui/List';
+import { Note } from '../../shared/ui/Note';
+import { EmptyState, QueryView } from '../../shared/ui/states';
+import { useReadingHistory } from './hooks';
+import { ReadingCard } from './ReadingCard';
+import { texts } from './texts';
+
+function SubmitButton({ meter }) {
+  const t = useTexts(texts);
+  const navigation = useNavigation();
+  return (
+    <Button
+      testID="submit-reading"
+      icon="speedometer-outline"
+      label={t('submitReading')}
+      disabled={!useOnline()}
+      onPress={() => navigation.navigate('SubmitReading', { meterId: meter.id })}
+    />
+  );
+}
+
+function ShowOlder({ query }) {
+  const t = useTexts(texts);
+  return (
+    <>
+      {query.error && <Note tone="bad" text={describeError(query.error)} />}
+      <Button
+        variant="outlined"
+        label={t('showOlder')}
+        busy={query.isFetching}
+        disabled={!useOnline()}
+        onPress={query.refetch}
+      />
+    </>
+  );
+}
+
+function History({ meter, detail }) {
+  const t = useTexts(texts);
+  const canSubmit = canChange(meter, useToday());
+  const { readings, older } = useReadingHistory(meter.id, detail.readings);
+  return (
+    <List
+      data={readings}
+      renderItem={({ item }) => <ReadingCard meter={meter} reading={item} />}
+      header={canSubmit && <SubmitButton meter={meter} />}
+      footer={detail.hasOlderReadings && !older.data && <ShowOlder query={older} />}
+      empty={
+        <EmptyState
+          icon="speedometer-outline"
+          title={t('none')}
+          detail={canSubmit && t('noneDetail')}
+        />
+      }
+    />
+  );
+}
+
+export function ReadingsTab({ meter }) {
+  return (
+    <QueryView query={useMeterDetail(meter.id)}>
+      {(detail) => <History meter={meter} detail={detail} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,38 @@
+import { defineTexts } from '../../shared/i18n/translate';
+
+export const texts = defineTexts('reading', {
+  en: {
+    single: 'Meter reading',
+    valueHigh: 'High tariff (VT)',
+    valueLow: 'Low tariff (NT)',
+    previous: 'Previous: {{value}} on {{day}}',
+    noPrevious: 'No previous reading',
+    readAs: 'Will be sent as {{value}}',
+    lowerTitle: 'Was the meter replaced?',
+    lower: '{{register}}: {{value}} is lower than the previous {{previous}}.',
+    lowerOutcome: 'If it was, your supplier will review this reading.',
+    lowerConfirm: 'Yes, it was replaced',
+    jumpTitle: 'Is this reading right?',
+    jump: '{{register}}: {{value}} is {{rise}} more than on {{day}}, far beyond your usual use.',
+    jumpOutcome: 'Check for an extra digit or a missing decimal mark.',
+    jumpConfirm: 'Yes, it is right',
+    correct: 'No, correct it',
+  },
+  hr: {
+    single: 'Stanje brojila',
+    valueHigh: 'Viša tarifa (VT)',
+    valueLow: 'Niža tarifa (NT)',
+    previous: 'Prethodno: {{value}} na dan {{day}}',
+    noPrevious: 'Nema prethodnog očitanja',
+    readAs: 'Bit će poslano kao {{value}}',
+    lowerTitle: 'Je li brojilo zamijenjeno?',
+    lower: '{{register}}: {{value}} manje je od prethodnih {{previous}}.',
+    lowerOutcome: 'Ako je zamijenjeno, opskrbljivač će provjeriti ovo očitanje.',
+    lowerConfirm: 'Da, zamijenjeno je',
+    jumpTitle: 'Je li očitanje točno?',
+    jump: '{{register}}: {{value}} je za {{rise}} više nego {{day}}, daleko iznad Vaše uobičajene potrošnje.',
+    jumpOutcome: 'Provjerite ima li znamenki viška ili nedostaje decimalni zarez.',
+    jumpConfirm: 'Da, točno je',
+    correct: 'Ne, ispravit ću',
+  },
+});

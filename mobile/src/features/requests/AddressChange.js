@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTexts } from '../../shared/i18n/translate';
+import { Button } from '../../shared/ui/Button';
+import { ListRow } from '../../shared/ui/ListRow';
+import { EmptyState, QueryView } from '../../shared/ui/states';
+import { Text } from '../../shared/ui/Text';
+import { AddressForm } from './AddressForm';
+import { useRequests } from './hooks';
+import { isOpen, RequestHistory } from './RequestHistory';
+import { texts } from './texts';
+
+const describe = ({ street, houseNumber, postcode, city }) => (
+  <Text>{`${street} ${houseNumber}, ${postcode} ${city}`}</Text>
+);
+
+function Changes({ requests, currentAddress }) {
+  const t = useTexts(texts);
+  const [wantsAnother, setWantsAnother] = useState(false);
+  const changes = requests.filter(({ type }) => type === 'addressChange');
+  return (
+    <>
+      <ListRow icon="home" title={t('currentAddress')} detail={currentAddress ?? t('noAddress')} />
+      <RequestHistory requests={changes} describe={describe}>
+        {changes.some(isOpen) && !wantsAnother ? (
+          <Button variant="link" label={t('another')} onPress={() => setWantsAnother(true)} />
+        ) : (
+          <AddressForm onSent={() => setWantsAnother(false)} />
+        )}
+      </RequestHistory>
+    </>
+  );
+}
+
+const Linked = () => <QueryView query={useRequests()}>{(data) => <Changes {...data} />}</QueryView>;
+
+/** The address is the supplier's customer's, so it takes a meter of one's own to change it. */
+export function AddressChange({ meters }) {
+  const t = useTexts(texts);
+  const navigation = useNavigation();
+  if (meters.some(({ role }) => role === 'holder')) return <Linked />;
+  return (
+    <EmptyState icon="home-outline" title={t('linkFirst')} detail={t('linkFirstDetail')}>
+      <Button label={t('linkMeter')} onPress={() => navigation.navigate('LinkMeter')} />
+    </EmptyState>
+  );
+}
