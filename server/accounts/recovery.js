@@ -30,7 +30,7 @@ export async function issueResetLink(ctx, user) {
     if (!(await lockCredentials(ctx, user))) throw new Error('The account changed meanwhile');
     await ctx.db.insertInto('resetLinks').values(link).execute();
   });
-  return `${ctx.config.publicUrl}/reset-password#${secret}`;
+  return `${ctx.config.publicUrl}/reset-password#secret=${secret}`;
 }
 
 async function finishReset(ctx, user, passwordHash, device) {

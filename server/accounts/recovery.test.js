@@ -62,7 +62,7 @@ test('a refused password spends neither code nor link, and tells a guesser nothi
 test('a link works once, also when raced, and for two hours', async (t) => {
   const { api, forgot, byLink } = await start(t);
   const old = await forgot();
-  assert.match(old.mail.text, /https:\/\/app\.example\.com\/reset-password#[\w-]{43}\n/);
+  assert.match(old.mail.text, /https:\/\/app\.example\.com\/reset-password#secret=[\w-]{43}\n/);
   api.advance(1);
   const fresh = await forgot();
   api.advance(2 * HOUR_MS - 1);

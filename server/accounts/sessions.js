@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '#rules/calendar.js';
+import { param, prepared } from '../db/prepared.js';
 import { isBusy, write } from '../db/write.js';
 import { notFound, sessionExpired } from '../refusal.js';
 import { hashSecret, newSecret } from '../secrets.js';
@@ -8,11 +9,12 @@ import { showUser } from './users.js';
 const IDLE_MS = 90 * DAY_MS;
 const LIFE_MS = 365 * DAY_MS;
 
-const isLive = (clock) => (eb) =>
-  eb.and([
-    eb('lastUsedAt', '>', clock.now(-IDLE_MS)),
-    eb('sessions.createdAt', '>', clock.now(-LIFE_MS)),
-  ]);
+const liveSince = (clock) => ({ used: clock.now(-IDLE_MS), made: clock.now(-LIFE_MS) });
+
+const isLive =
+  ({ used, made }) =>
+  (eb) =>
+    eb.and([eb('lastUsedAt', '>', used), eb('sessions.createdAt', '>', made)]);
 
 /** `endSecret` can only end this session, so a phone may keep it after it has wiped the token. */
 export async function startSession(ctx, user, device = null) {
@@ -56,7 +58,7 @@ export const purgeSessions = (ctx) =>
   write(ctx, ({ db, clock }) =>
     db
       .deleteFrom('sessions')
-      .where((eb) => eb.not(isLive(clock)(eb)))
+      .where((eb) => eb.not(isLive(liveSince(clock))(eb)))
       .execute(),
   );
 
@@ -66,7 +68,7 @@ export async function listSessions({ db, clock }, user, currentId) {
     .selectFrom('sessions')
     .select(['id', 'device', 'createdAt', 'lastUsedAt'])
     .where('userId', '=', user.id)
-    .where(isLive(clock))
+    .where(isLive(liveSince(clock)))
     .orderBy('lastUsedAt', 'desc')
     .execute();
   return sessions
@@ -83,17 +85,20 @@ async function noteUse(ctx, id) {
   });
 }
 
-export async function authenticate(ctx, token) {
-  if (!token) throw sessionExpired();
-  const { db, clock } = ctx;
-  const found = await db
+const findSession = prepared(({ db }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select(['sessions.id as sessionId', 'lastUsedAt'])
-    .where('tokenHash', '=', hashSecret(token))
-    .where(isLive(clock))
-    .executeTakeFirst();
+    .where('tokenHash', '=', param('tokenHash'))
+    .where(isLive({ used: param('used'), made: param('made') })),
+);
+
+export async function authenticate(ctx, token) {
+  if (!token) throw sessionExpired();
+  const { clock } = ctx;
+  const [found] = await findSession(ctx, { tokenHash: hashSecret(token), ...liveSince(clock) });
   if (!found) throw sessionExpired();
 
   const { sessionId, lastUsedAt, ...user } = found;

@@ -25,4 +25,7 @@ export const LIMITS = {
 
   // The subject is a user, and the caller a network.
   link: { windowMs: HOUR_MS, perSubject: 10, perCaller: 1000 },
+
+  // The subject is a guest's address, and the caller the user who invites them.
+  invitation: { windowMs: DAY_MS, perPair: 10, perCaller: 100 },
 };

@@ -10,7 +10,7 @@ export const NEW_PASSWORD = 'plavi vlak za Rijeku';
 
 export const codeIn = (mail) => /^\d{6}/.exec(mail.subject)?.[0];
 
-export const secretIn = (mail) => /\/reset-password#([\w-]+)/.exec(mail.text)?.[1];
+export const secretIn = (mail) => /\/reset-password#secret=([\w-]+)/.exec(mail.text)?.[1];
 
 export const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
