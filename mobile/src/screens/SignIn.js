@@ -1,15 +1,15 @@
 import { SignInForm } from '../features/auth/SignInForm';
-import { texts } from '../features/auth/texts';
+import { Welcome } from '../features/auth/Welcome';
+import { texts } from '../features/auth/signInTexts';
 import { useTexts } from '../shared/i18n/translate';
-import { Heading } from '../shared/ui/Heading';
 import { Page } from '../shared/ui/Page';
 
-export function SignIn({ route }) {
+export function SignIn({ route: { params: { email } = {} } }) {
   const t = useTexts(texts);
   return (
-    <Page title={t('signIn')}>
-      <Heading large title="Utility Account" subtitle={t('welcome')} />
-      <SignInForm email={route.params?.email} />
+    <Page title={t('title')}>
+      <Welcome email={email} />
+      <SignInForm key={email} email={email} />
     </Page>
   );
 }

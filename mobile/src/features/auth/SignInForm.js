@@ -1,41 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
 import { signInSchema } from '@utility-account/rules/schemas/accounts.js';
+import { EmailField } from '../../entities/account/EmailField';
+import { PasswordField } from '../../entities/account/PasswordField';
+import { DemoPeople } from '../../entities/supplier/demo';
 import { Submit } from '../../shared/form/Submit';
-import { TextField } from '../../shared/form/TextField';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
 import { addProfile } from '../../shared/profiles/enter';
+import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
+import { Text } from '../../shared/ui/Text';
 import { signIn } from './api';
-import { texts } from './texts';
+import { texts } from './signInTexts';
+import { WayOut } from './Welcome';
 
 export function SignInForm({ email = '' }) {
   const t = useTexts(texts);
+  const navigation = useNavigation();
   const form = useForm({
     schema: signInSchema,
     initialValues: { email, password: '' },
     onSubmit: async (values) => addProfile(await signIn(values)),
   });
   return (
-    <Card>
-      <TextField
-        testID="sign-in-email"
-        form={form}
-        name="email"
-        next="password"
-        label={t('email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
+    <>
+      <Card>
+        <EmailField testID="sign-in-email" form={form} next="password" autoComplete="username" />
+        <PasswordField testID="sign-in-password" form={form} />
+        <Submit testID="sign-in-submit" form={form} label={t('submit')} anonymous />
+        <Button
+          testID="forgot-password"
+          variant="link"
+          label={t('forgot')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
+        />
+      </Card>
+      <Text variant="detail" center>
+        {t('newHere')}
+      </Text>
+      <Button
+        testID="register"
+        variant="outlined"
+        label={t('register')}
+        onPress={() => navigation.navigate('Register')}
       />
-      <TextField
-        testID="sign-in-password"
-        form={form}
-        name="password"
-        label={t('password')}
-        secureTextEntry
-        autoComplete="current-password"
+      <WayOut />
+      <DemoPeople
+        title={t('demo')}
+        choose={({ people }) => people}
+        onPress={(person, { password }) => form.submit({ email: person.email, password })}
       />
-      <Submit testID="sign-in-submit" form={form} label={t('signIn')} anonymous />
-    </Card>
+    </>
   );
 }

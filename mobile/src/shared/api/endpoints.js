@@ -9,6 +9,7 @@ export const endpoints = {
   logout: '/auth/logout',
   forgot: '/auth/forgot',
   reset: '/auth/reset',
+  resetByLink: '/auth/reset/link',
 
   password: '/me/password',
   email: '/me/email',
@@ -23,6 +24,7 @@ export const endpoints = {
   resendLinkCode: '/meters/link/resend',
   offeredMeters: '/meters/offered',
   linkOffered: '/meters/link/offered',
+  linkByCode: '/meters/link/code',
 
   meterBills: (id) => `/meters/${id}/bills`,
   meterReadings: (id) => `/meters/${id}/readings`,

@@ -1,0 +1,26 @@
+import { defineTexts } from '../../shared/i18n/translate';
+
+export const texts = defineTexts('code', {
+  en: {
+    title: 'Check your e-mail',
+    sentTo: 'We sent a six-digit code to',
+    code: 'Six-digit code',
+    confirm: 'Confirm',
+    resendIn: 'No e-mail? Look in your spam folder, or ask again in {{seconds}} s.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    reminder:
+      'If this address already has an account, it gets a reminder of that instead of a code.',
+  },
+  hr: {
+    title: 'Provjerite e-poštu',
+    sentTo: 'Poslali smo šesteroznamenkasti kod na',
+    code: 'Šesteroznamenkasti kod',
+    confirm: 'Potvrdi',
+    resendIn: 'Nema poruke? Pogledajte u neželjenu poštu ili zatražite novu za {{seconds}} s.',
+    resend: 'Pošalji novi kod',
+    resent: 'Novi kod je poslan',
+    reminder:
+      'Ako za ovu adresu već postoji korisnički račun, umjesto koda stiže podsjetnik na to.',
+  },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { linkCodeSchema } from '@utility-account/rules/schemas/linking.js';
+import { Submit } from '../../shared/form/Submit';
+import { TextField } from '../../shared/form/TextField';
+import { useForm } from '../../shared/form/useForm';
+import { useTexts } from '../../shared/i18n/translate';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { Heading } from '../../shared/ui/Heading';
+import { useLinkByCode } from './hooks';
+import { texts } from './texts';
+
+export function HaveLinkCode() {
+  const t = useTexts(texts);
+  const navigation = useNavigation();
+  return (
+    <Button
+      testID="have-link-code"
+      variant="link"
+      icon="key-outline"
+      label={t('haveCode')}
+      onPress={() => navigation.push('LinkMeter', { byCode: true })}
+    />
+  );
+}
+
+/** The code from the back office, for a customer whom no e-mail can prove. */
+export function LinkCodeForm() {
+  const t = useTexts(texts);
+  const form = useForm({
+    schema: linkCodeSchema,
+    initialValues: { linkCode: '' },
+    onSubmit: useLinkByCode(),
+  });
+  return (
+    <>
+      <Heading title={t('codeHeading')} subtitle={t('codeDetail')} />
+      <Card>
+        <TextField
+          testID="back-office-code"
+          form={form}
+          name="linkCode"
+          label={t('linkCode')}
+          hint={t('linkCodeHint')}
+          inputMode="numeric"
+          autoComplete="off"
+          autoFocus
+        />
+        <Submit testID="back-office-code-submit" form={form} label={t('linkByCode')} />
+      </Card>
+    </>
+  );
+}

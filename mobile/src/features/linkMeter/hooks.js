@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { attemptParams } from '../../entities/code/attempt';
+import { setDraft } from '../../shared/form/useDraftForm';
+import { useTexts } from '../../shared/i18n/translate';
+import { useRead, useStage, useWrite } from '../../shared/profiles/hooks';
+import { useToast } from '../../shared/ui/Toast';
+import { confirmLink, fetchOffered, link, linkByCode, linkOffered, resendLinkCode } from './api';
+import { texts } from './texts';
+
+export const DRAFT = 'linkMeter';
+const OFFERED = ['offeredMeters'];
+
+export const useOfferedMeters = () => useRead(OFFERED, fetchOffered).data ?? [];
+
+/** After a link: on to the customer's other meters if any are `offered`, else Home. */
+function useFinish() {
+  const t = useTexts(texts);
+  const toast = useToast();
+  const navigation = useNavigation();
+  const stage = useStage();
+  return ({ offered = [], meters }) => {
+    setDraft(stage, DRAFT, undefined);
+    stage.queryClient.setQueryData(OFFERED, offered);
+    toast(t(meters?.length > 1 ? 'linkedMany' : 'linked'));
+    if (offered.length > 0) navigation.popTo('LinkMeter', { isOffering: true });
+    else navigation.popTo('Home');
+  };
+}
+
+/** A function that links by the numbers on a bill, or moves on to the code that must come first. */
+export function useLink() {
+  const navigation = useNavigation();
+  const finish = useFinish();
+  const onSuccess = (answer) =>
+    answer.attemptId
+      ? navigation.navigate('ConfirmLink', attemptParams(answer, answer.sentTo))
+      : finish(answer);
+  return useWrite(link, { onSuccess }).mutateAsync;
+}
+
+export const useConfirmLink = () => useWrite(confirmLink, { onSuccess: useFinish() }).mutateAsync;
+
+export const useResendLinkCode = () => useWrite(resendLinkCode, { refresh: false }).mutateAsync;
+
+export const useLinkByCode = () => useWrite(linkByCode, { onSuccess: useFinish() }).mutateAsync;
+
+/** A mutation that takes `{ ids }` from among `offered`. */
+export function useLinkOffered(offered) {
+  const finish = useFinish();
+  return useWrite(linkOffered, {
+    onSuccess: ({ meters }, { ids }) =>
+      finish({ meters, offered: offered.filter(({ id }) => !ids.includes(id)) }),
+  });
+}

@@ -1,0 +1,53 @@
+import { defineTexts } from '../../shared/i18n/translate';
+
+export const texts = defineTexts('security', {
+  en: {
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    signsOut: 'You stay signed in here. Your other devices are signed out.',
+    savePassword: 'Save password',
+    passwordChanged: 'Password changed',
+    forgot: 'Forgot password?',
+
+    changeEmail: 'Change e-mail',
+    currentEmail: 'You now sign in with {{email}}. We will tell that address of the change.',
+    newEmail: 'New e-mail',
+    sendCode: 'Send code',
+    emailChanged: 'E-mail changed',
+
+    devices: 'Signed-in devices',
+    unknownDevice: 'Unknown device',
+    thisDevice: 'This device',
+    since: 'Signed in {{moment}}',
+    lastUsed: 'Last used {{day}}',
+    signOut: 'Sign out',
+    signOutOf: 'Sign out {{device}}',
+    signedOut: 'The device is signed out',
+    notYours: 'If one of these is not yours, change your password. That signs out all the others.',
+  },
+  hr: {
+    changePassword: 'Promjena lozinke',
+    currentPassword: 'Trenutačna lozinka',
+    signsOut: 'Ovdje ostajete prijavljeni, a ostali se uređaji odjavljuju.',
+    savePassword: 'Spremi lozinku',
+    passwordChanged: 'Lozinka je promijenjena',
+    forgot: 'Zaboravili ste lozinku?',
+
+    changeEmail: 'Promjena e-adrese',
+    currentEmail: 'Sada se prijavljujete adresom {{email}}. Na nju ćemo javiti o promjeni.',
+    newEmail: 'Nova e-adresa',
+    sendCode: 'Pošalji kod',
+    emailChanged: 'E-adresa je promijenjena',
+
+    devices: 'Prijavljeni uređaji',
+    unknownDevice: 'Nepoznat uređaj',
+    thisDevice: 'Ovaj uređaj',
+    since: 'Prijava {{moment}}',
+    lastUsed: 'Zadnja upotreba {{day}}',
+    signOut: 'Odjavi',
+    signOutOf: 'Odjavi uređaj {{device}}',
+    signedOut: 'Uređaj je odjavljen',
+    notYours:
+      'Ako neki od ovih uređaja nije Vaš, promijenite lozinku. Time se svi ostali odjavljuju.',
+  },
+});
