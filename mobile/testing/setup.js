@@ -35,6 +35,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 axios.defaults.adapter = standIn.adapter;
 
 beforeEach(async () => {
+  // A real server answers when it will, not inside act(). Tests wait with `settle` instead.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   standIn.reset();
   phone.reset();
   await AsyncStorage.clear();

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { launchLink, startNotifications } from '../features/notifications/start';
 import { launchUrl, watchUrls } from '../shared/device/links';
+import { discardAllPicked } from '../shared/device/pickedFiles';
 import { watchOtherTabs, watchPresence } from '../shared/device/presence';
 import { holdSplash } from '../shared/device/splash';
 import { watchLanguage } from '../shared/i18n/language';
@@ -57,7 +58,7 @@ export function startApp() {
   const settling = setTimeout(async () => {
     await opening;
     catchUp();
-    await Promise.allSettled([fetchScreens(), inTurn(dropStrayEntries)]);
+    await Promise.allSettled([fetchScreens(), inTurn(dropStrayEntries), discardAllPicked()]);
   }, SETTLE_MS);
 
   return () => {

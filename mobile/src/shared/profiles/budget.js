@@ -1,4 +1,5 @@
 import { remainingCents } from '@utility-account/rules/bills.js';
+import { lastAccepted } from '@utility-account/rules/readings.js';
 
 /** Characters for all profiles' caches together. Android's AsyncStorage holds 6 MB. */
 export const CACHE_BUDGET = 4_000_000;
@@ -9,9 +10,8 @@ const MONTHS_KEPT = 36;
 
 const keepNewest = (count) => (detail) => {
   const bills = detail.bills.filter((bill, age) => age < count || remainingCents(bill) > 0);
-  const readings = detail.readings.filter(
-    (reading, age, all) => age < count || reading === all.find((r) => r.state === 'accepted'),
-  );
+  const previous = Object.values(lastAccepted(detail.readings));
+  const readings = detail.readings.filter((each, age) => age < count || previous.includes(each));
   return {
     ...detail,
     consumption: { ...detail.consumption, entries: detail.consumption.entries.slice(-MONTHS_KEPT) },

@@ -30,7 +30,8 @@ const entryQuery = ({ userId, queryClient }, name) => ({
     if (!entry && summaryOf(userId)?.etag) {
       // The server would answer "unchanged" and leave the damaged entry missing.
       forgetEtag(userId);
-      queryClient.refetchQueries({ queryKey: SYNC_KEY });
+      const sync = { queryKey: SYNC_KEY };
+      queryClient.cancelQueries(sync).then(() => queryClient.refetchQueries(sync));
     }
     return entry;
   },

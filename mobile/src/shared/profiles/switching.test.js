@@ -186,7 +186,7 @@ describe('a refused token', () => {
 describe('a link', () => {
   const billOf = ({ user, meters: [meter] }) =>
     `utilityaccount://profiles/${user.id}/meters/${meter.id}/bills/${meter.bills[0].id}`;
-  const open = (url) => act(async () => phone.openUrl(url)).then(settle);
+  const open = (url) => (phone.openUrl(url), settle());
 
   test('switches profile first, from a warm or a cold start', async () => {
     await openApp(ana, mama);

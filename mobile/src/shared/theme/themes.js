@@ -1,9 +1,10 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's babel plugin knows this theme by name; importing any other would bundle all of Paper.
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 import { palettes } from './palette';
 
 /** Every one of Paper's colour roles is given, so that none of its purple can show. */
-function paperColors(base, colors) {
+function paperColors(colors) {
   const { page, card, border, fieldBorder, text, muted, accent, onAccent, tones } = colors;
   const role = (name, ink, tone) => {
     const Name = name[0].toUpperCase() + name.slice(1);
@@ -15,7 +16,7 @@ function paperColors(base, colors) {
     };
   };
   return {
-    ...base.colors,
+    ...PaperTheme.colors,
     ...role('primary', accent, tones.info),
     ...role('secondary', accent, tones.info),
     ...role('tertiary', tones.warning.ink, tones.warning),
@@ -42,15 +43,15 @@ function paperColors(base, colors) {
 
 export function createTheme(scheme) {
   const colors = palettes[scheme];
-  const [paper, navigation] =
-    scheme === 'dark' ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme];
+  const dark = scheme === 'dark';
   return {
-    ...paper,
+    ...PaperTheme,
+    dark,
     roundness: 2,
-    colors: paperColors(paper, colors),
+    colors: paperColors(colors),
     palette: colors,
     navigation: {
-      ...navigation,
+      ...(dark ? DarkTheme : DefaultTheme),
       colors: {
         primary: colors.accent,
         background: colors.page,
