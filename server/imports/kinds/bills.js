@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { addDays } from '#rules/calendar.js';
 import { isValidReference } from '#rules/payment.js';
@@ -10,6 +9,7 @@ import { day } from '../read/dates.js';
 import { money } from '../read/numbers.js';
 import { applyChanges, countChanges, findChanges, isNew } from '../stage/changes.js';
 import { check } from '../stage/checks.js';
+import { newId } from '../stage/newId.js';
 import { UNKNOWN_CONTRACT, withContracts } from '../stage/references.js';
 import { differs, inPages } from '../stage/tables.js';
 import { addPdfs, attachPdf, dropReplacedPdfs } from './billPdfs.js';
@@ -70,7 +70,7 @@ export const bills = {
     if (!isValidReference(row.model, row.reference)) {
       throw new Fault(referenceFault(row), { column: 'reference' });
     }
-    row.id = randomUUID();
+    row.id = newId();
     attachPdf(row, pdfFolder);
   },
 

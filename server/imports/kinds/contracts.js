@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { matchKey } from '#rules/meters.js';
 import { Fault } from '../problems.js';
 import { email, identifier, oib, oneOf, optional, text } from '../read/cells.js';
 import { day, endDay } from '../read/dates.js';
+import { newId } from '../stage/newId.js';
 import { checkContracts } from './contractChecks.js';
 import { mergeContracts, planContracts } from './contractChanges.js';
 
@@ -40,7 +40,7 @@ export const contracts = {
     }
     row.numberKey = matchKey(row.customerNumber);
     row.codeKey = matchKey(row.meterCode);
-    for (const id of ['id', 'customerId', 'pointId']) row[id] = randomUUID();
+    for (const id of ['id', 'customerId', 'pointId']) row[id] = newId();
   },
 
   async plan(ctx) {

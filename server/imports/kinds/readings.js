@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { toThousandths } from '#rules/quantity.js';
 import { Fault } from '../problems.js';
@@ -7,6 +6,7 @@ import { moment } from '../read/dates.js';
 import { quantity } from '../read/numbers.js';
 import { applyChanges, countChanges, findChanges } from '../stage/changes.js';
 import { check } from '../stage/checks.js';
+import { newId } from '../stage/newId.js';
 import { notForGas, UNKNOWN_CONTRACT, withContracts } from '../stage/references.js';
 
 const MAX_DIGITS = 7;
@@ -41,7 +41,7 @@ export const readings = {
         throw new Fault(`A meter shows at most ${MAX_DIGITS} digits`, { column });
       }
     }
-    Object.assign(row, { readAt: instant, id: randomUUID(), day });
+    Object.assign(row, { readAt: instant, id: newId(), day });
   },
 
   async plan(ctx) {
