@@ -8,14 +8,14 @@ const GROUPED =
 const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /**
- * "12.345" and "12,345" could be either. They are thousands, unless the meter was last seen below
- * the decimal reading. A dot can be such a decimal mark only on a gas dial.
+ * "12.345" and "12,345" could be either. They are thousands, unless the meter was last seen near
+ * or below the decimal reading. A dot can be such a decimal mark only on a gas dial.
  */
 function patternForEither(text, { kind, previous }) {
   const hasComma = text.includes(',');
   if (kind !== 'gas' && !hasComma) return GROUPED;
   if (previous === undefined) return hasComma ? null : GROUPED;
-  return Number(text.replace(',', '.')) >= previous ? PLAIN : GROUPED;
+  return Number(text.replace(',', '.')) >= previous / 2 ? PLAIN : GROUPED;
 }
 
 function fromDigits({ whole, decimals = '' }) {

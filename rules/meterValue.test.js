@@ -43,6 +43,7 @@ test('three digits after a mark are decimals on a meter that has not reached a t
   assertReads([
     ['987.654', 987.654, gas(950)],
     ['987,654', 987.654, electricity(950)],
+    ['949.123', 949.123, gas(950)],
     ['1.020', 1020, gas(950)],
   ]));
 

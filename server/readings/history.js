@@ -1,5 +1,6 @@
 import { fromThousandths } from '#rules/quantity.js';
 import { lastAccepted } from '#rules/readings.js';
+import { isAmong, prepared } from '../db/prepared.js';
 import { groupBy } from '../groupBy.js';
 
 export const showReading = (row) => ({
@@ -15,16 +16,18 @@ export const showReading = (row) => ({
   rejectReason: row.rejectReason,
 });
 
-/** For each contract id, its readings, newest first. */
-export async function readingsOf({ db }, contractIds) {
-  if (contractIds.length === 0) return new Map();
-  const rows = await db
+const selectReadings = prepared((ctx) =>
+  ctx.db
     .selectFrom('readings')
     .selectAll()
-    .where('contractId', 'in', contractIds)
+    .where(isAmong(ctx, 'contractId', 'contractIds'))
     .orderBy('readAt', 'desc')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+/** For each contract id, its readings, newest first. */
+export async function readingsOf(ctx, contractIds) {
+  const rows = await selectReadings(ctx, { contractIds });
   return groupBy(rows.map(showReading), ({ meterId }) => meterId);
 }
 

@@ -21,7 +21,7 @@ export function AttachmentField({ form, slot, label, hint }) {
   const language = useLanguage();
   const { files, hasRoom, problem, failedSource, pick, remove } = useAttachments(form, slot);
   return (
-    <Field label={label} hint={hint} error={problem?.[language] ?? form.errorOf(slot.field)}>
+    <Field label={label} hint={hint} error={form.errorOf(slot.field)}>
       {files.map((file) => (
         <AttachmentRow
           key={file.uri}
@@ -30,6 +30,7 @@ export function AttachmentField({ form, slot, label, hint }) {
           onRemove={() => remove(file)}
         />
       ))}
+      {problem && <Note tone="bad" text={problem[language]} />}
       {failedSource && <Note tone="bad" text={t(`${failedSource}Failed`)} />}
       {hasRoom && (
         <View style={styles.sources}>

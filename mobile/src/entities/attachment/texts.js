@@ -13,7 +13,7 @@ export const texts = defineTexts('attachment', {
   },
   hr: {
     camera: 'Fotografiraj',
-    photos: 'Odaberi fotografiju',
+    photos: 'Iz galerije',
     files: 'Učitaj datoteku',
     cameraFailed: 'Aplikacija nema pristup kameri. Umjesto toga možete učitati datoteku.',
     photosFailed: 'Vaše fotografije nije moguće otvoriti. Umjesto toga možete učitati datoteku.',
