@@ -1,7 +1,7 @@
 import { string } from 'yup';
 import { isDay } from '#rules/calendar.js';
 import { REQUIRED } from '#rules/schemas/check.js';
-import { cleaned, line } from '#rules/schemas/fields.js';
+import { cleaned, line, tooLong } from '#rules/schemas/fields.js';
 import { isUuid } from '../http/validation.js';
 
 // The kinds of input that actions share. A field's label is its help text.
@@ -31,7 +31,7 @@ export function choice(values, label) {
 /** Text that keeps its line breaks. */
 export const paragraphs = (max, label) =>
   cleaned((value) => value.normalize('NFC').replace(/\r\n?/g, '\n').trim())
-    .max(max, { en: `Use at most ${max} characters`, hr: `Najviše ${max} znakova` })
+    .max(max, tooLong(max))
     .label(label);
 
 export const customerNumber = () => line(40).required(REQUIRED).label('the customer number');

@@ -16,10 +16,12 @@ export function TextField(props) {
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const error = form.errorOf(name);
+  const edge = error ? colors.tones.bad.ink : isFocused && colors.accent;
+  const ring = isFocused && { boxShadow: `0 0 0 1px ${edge}` };
 
   return (
     <Field label={label} hint={hint} error={error} noteId={noteId}>
-      <View style={[styles.outline, isFocused && styles.focused, error && styles.faulty]}>
+      <View style={[styles.outline, edge && { borderColor: edge }, ring]}>
         <TextInput
           ref={(element) => form.register(name, element)}
           aria-label={label}
@@ -62,8 +64,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.page,
   },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  faulty: { borderColor: colors.tones.bad.ink },
   input: {
     flex: 1,
     minWidth: 0,

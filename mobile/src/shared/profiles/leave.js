@@ -2,6 +2,7 @@ import { deleteFilesOf } from '../device/files';
 import { dropCache } from './cache';
 import { profileWiped } from './events';
 import { queueFarewell, sendFarewells } from './farewells';
+import { forgetScreenOf } from './resume';
 import { deleteRow, updateRow } from './rows';
 import { deleteSession, readSession, readToken } from './sessions';
 import { raiseGate } from './stage';
@@ -24,6 +25,7 @@ async function wipe(userId, changeRow) {
     deleteSession(userId),
     dropCache(userId),
     deleteFilesOf(userId),
+    forgetScreenOf(userId),
   ]);
 }
 

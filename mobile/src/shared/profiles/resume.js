@@ -13,6 +13,10 @@ export const rememberScreen = (routes, { forMs, userId = null }) =>
 
 export const forgetScreen = () => deleteStored([KEY]).catch(() => {});
 
+export async function forgetScreenOf(userId) {
+  if ((await readStored(KEY))?.userId === userId) await forgetScreen();
+}
+
 export async function rememberedRoutes(userId) {
   const remembered = await readStored(KEY);
   if (!remembered) return [];

@@ -72,7 +72,7 @@ const useStyles = themedStyles(() => ({
     justifyContent: 'center',
     gap: space.s,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   iconButton: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
