@@ -6,7 +6,7 @@ export const texts = defineTexts('code', {
     sentTo: 'We sent a six-digit code to',
     code: 'Six-digit code',
     confirm: 'Confirm',
-    resendIn: 'No e-mail? Look in your spam folder, or ask again in {{seconds}} s.',
+    resendIn: 'No e-mail? Look in your spam folder, or ask again in {{seconds}}\u00a0s.',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
     reminder:
@@ -14,10 +14,10 @@ export const texts = defineTexts('code', {
   },
   hr: {
     title: 'Provjerite e-poštu',
-    sentTo: 'Poslali smo šesteroznamenkasti kod na',
-    code: 'Šesteroznamenkasti kod',
+    sentTo: 'Poslali smo kod na adresu',
+    code: 'Kod od 6 znamenki',
     confirm: 'Potvrdi',
-    resendIn: 'Nema poruke? Pogledajte u neželjenu poštu ili zatražite novu za {{seconds}} s.',
+    resendIn: 'Nema poruke? Pogledajte u neželjenu poštu ili zatražite novu za {{seconds}}\u00a0s.',
     resend: 'Pošalji novi kod',
     resent: 'Novi kod je poslan',
     reminder:

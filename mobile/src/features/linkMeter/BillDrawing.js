@@ -44,8 +44,8 @@ export function BillDrawing() {
             <Lines widths={['90%', '70%', '80%']} />
           </View>
           <View style={styles.numbers}>
-            <Marked label={t('code')} example="0123456789" />
-            <Marked label={t('customerNumber')} example="00987654" />
+            <Marked label={t('code')} example="01••••••••" />
+            <Marked label={t('customerNumber')} example="00••••••" />
           </View>
         </View>
         <Lines widths={['100%', '85%']} />

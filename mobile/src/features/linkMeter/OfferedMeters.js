@@ -4,9 +4,9 @@ import { describeError } from '../../shared/api/errors';
 import { useOnline } from '../../shared/api/online';
 import { useTexts } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
-import { Heading } from '../../shared/ui/Heading';
 import { Icon } from '../../shared/ui/Icon';
 import { Note } from '../../shared/ui/Note';
+import { EmptyState } from '../../shared/ui/states';
 import { Text } from '../../shared/ui/Text';
 import { useLinkOffered, useOfferedMeters } from './hooks';
 import { texts } from './texts';
@@ -54,7 +54,7 @@ export function Offer() {
   const navigation = useNavigation();
   return (
     <>
-      <Heading title={t('offerHeading')} />
+      <EmptyState icon="checkmark" tone="good" title={t('linked')} />
       <OfferedMeters />
       <Button
         testID="not-now"

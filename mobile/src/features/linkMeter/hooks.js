@@ -21,9 +21,9 @@ function useFinish() {
   return ({ offered = [], meters }) => {
     setDraft(stage, DRAFT, undefined);
     stage.queryClient.setQueryData(OFFERED, offered);
+    if (offered.length > 0) return navigation.popTo('LinkMeter', { isOffering: true });
     toast(t(meters?.length > 1 ? 'linkedMany' : 'linked'));
-    if (offered.length > 0) navigation.popTo('LinkMeter', { isOffering: true });
-    else navigation.popTo('Home');
+    return navigation.popTo('Home');
   };
 }
 

@@ -3,8 +3,8 @@ import { defineTexts } from '../../shared/i18n/translate';
 export const texts = defineTexts('linkMeter', {
   en: {
     title: 'Link meter',
-    heading: 'Have a bill at hand',
-    detail: 'Copy these two numbers from it.',
+    heading: 'Take out your bill',
+    detail: 'Find these two numbers near its top.',
     bill: 'Bill',
     drawing:
       'A drawing of a bill. The meter code and the customer number are near the top, beside your name and address.',
@@ -19,9 +19,8 @@ export const texts = defineTexts('linkMeter', {
     mismatchHint:
       "Check both numbers. The meter must also be in this profile's OIB ({{maskedOib}}). If the bill comes in someone else's name, add a profile for them.",
     addProfile: 'Add profile',
-    demo: 'use the numbers on this bill',
+    demo: 'link with one tap',
 
-    offerHeading: 'Your meter is linked',
     offered: 'Also in your name',
     inactive: 'Inactive contract',
     linkOne: 'Link {{address}}, {{code}}',
@@ -42,8 +41,8 @@ export const texts = defineTexts('linkMeter', {
   },
   hr: {
     title: 'Povezivanje brojila',
-    heading: 'Pripremite račun',
-    detail: 'S njega prepišite ova dva broja.',
+    heading: 'Uzmite svoj račun',
+    detail: 'Pri vrhu potražite ova dva broja.',
     bill: 'Račun',
     drawing:
       'Crtež računa. Šifra mjernog mjesta i šifra kupca nalaze se pri vrhu, pokraj Vašeg imena i adrese.',
@@ -58,9 +57,8 @@ export const texts = defineTexts('linkMeter', {
     mismatchHint:
       'Provjerite oba broja. Brojilo mora glasiti i na OIB ovog profila ({{maskedOib}}). Ako račun stiže na drugu osobu, dodajte profil za nju.',
     addProfile: 'Dodaj profil',
-    demo: 'upotrijebite brojeve s ovog računa',
+    demo: 'povezivanje jednim dodirom',
 
-    offerHeading: 'Vaše je brojilo povezano',
     offered: 'Također na Vaše ime',
     inactive: 'Neaktivan ugovor',
     linkOne: 'Poveži {{address}}, {{code}}',
@@ -69,7 +67,7 @@ export const texts = defineTexts('linkMeter', {
     notNow: 'Ne sada',
 
     confirm: 'Potvrda povezivanja',
-    sentToCustomer: 'Poslali smo šesteroznamenkasti kod na adresu koju imamo za ovog kupca:',
+    sentToCustomer: 'Poslali smo kod na adresu koju imamo za ovog kupca:',
     noAccess: 'Nemate pristup tom sandučiću? Javite nam se i dat ćemo Vam kod za povezivanje.',
 
     haveCode: 'Imam kod za povezivanje',
