@@ -22,12 +22,15 @@ const forAttempt = (compose) => async (ctx, payload) => {
   return compose(ctx, { to, language, code, owner: await findUserByEmail(ctx, to) });
 };
 
-// The reminder spends the address's allowance of mail as a reset does, so it carries the link too.
+/** It spends the address's allowance of mail as a reset does, so it carries the link too. */
+const reminder = async (ctx, owner) => ({
+  ...mail('alreadyRegistered', { to: owner.email, language: owner.language }),
+  link: await resetLink(ctx, owner, owner.language),
+});
+
 const confirmAddress = (name) =>
-  forAttempt(async (ctx, { owner, code, ...to }) =>
-    owner
-      ? { ...mail('alreadyRegistered', to), link: await resetLink(ctx, owner, to.language) }
-      : { ...mail(name, to), code },
+  forAttempt((ctx, { owner, code, ...to }) =>
+    owner ? reminder(ctx, owner) : { ...mail(name, to), code },
   );
 
 export const mails = {

@@ -1,5 +1,6 @@
 import { isUniqueViolation, write } from '../db/write.js';
 import { claimInvitations } from '../guests/claim.js';
+import { checkLimit } from '../limits/tally.js';
 import { contractsOf } from '../meters/access.js';
 import { Refusal } from '../refusal.js';
 import { startAttempt } from './attempts.js';
@@ -20,6 +21,8 @@ export function refuseTakenAddress(error) {
 /** Creates no user: each registration keeps its own password until its own code is entered. */
 export async function register(ctx, { password, ...person }, { language, network }) {
   const { email, fullName, oib } = person;
+  // Hashing is slow by design, so a caller who is over the limit does not get that far.
+  await checkLimit(ctx, 'mail', { subject: email, caller: network });
   const details = { fullName, oib, passwordHash: await acceptPassword(password, person) };
   return startAttempt(ctx, { purpose: 'register', email, language, details }, network);
 }

@@ -76,7 +76,9 @@ test("a stranger's password never opens my account, whoever registers first", as
 test('the owner of an account gets a reminder with a reset link, and no code', async (t) => {
   const api = await startApi(t);
   await signUp(api);
-  const { mail } = await register(api, { fullName: 'Visit evil.example' });
+  const stranger = api.as(null, { headers: { 'accept-language': 'hr' } });
+  const typed = { ...NEWCOMER, fullName: 'Visit evil.example' };
+  const { mail } = await askForCode(api, '/auth/register', typed, stranger);
   assert.equal(mail.subject, 'You already have an account');
   assert.ok(secretIn(mail));
   assert.doesNotMatch(mail.text + mail.html, /evil/);

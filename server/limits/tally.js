@@ -18,9 +18,10 @@ async function waitMs({ db, clock }, match, max) {
   return oldestThatFills ? Date.parse(oldestThatFills.expiresAt) - clock.millis() : 0;
 }
 
-async function longestWaitMs(ctx, { name, subject, caller }) {
+/** Refuses, with how long to wait, if one of `LIMITS` allows no further try. Counts nothing. */
+export async function checkLimit(ctx, name, { subject, caller }) {
   const { perSubject, perCaller, perPair, underAttack } = LIMITS[name];
-  return Math.max(
+  const wait = Math.max(
     await waitMs(ctx, { name, subject }, perSubject),
     await waitMs(ctx, { name, caller }, perCaller),
     await waitMs(ctx, { name, subject, caller }, perPair),
@@ -29,11 +30,12 @@ async function longestWaitMs(ctx, { name, subject, caller }) {
       await waitMs(ctx, { name, subject, caller }, underAttack?.perPair),
     ),
   );
+  if (wait > 0) throw tooManyTries(Math.ceil(wait / 1000));
 }
 
 /**
- * Counts a try towards one of `LIMITS`, or refuses it with how long to wait. A guess is counted
- * before it is checked, so that many sent at once gain nothing; `refundTry` takes a right one back.
+ * Counts a try, or refuses it. A guess is counted before it is checked, so that many sent at once
+ * gain nothing; `refundTry` takes a right one back.
  */
 export const countTry = (ctx, name, { subject, caller = '' }) =>
   write(ctx, async (ctx) => {
@@ -41,8 +43,7 @@ export const countTry = (ctx, name, { subject, caller = '' }) =>
     await lock(ctx, `${name} on ${subject}`);
     if (perCaller) await lock(ctx, `${name} by ${caller}`);
 
-    const wait = await longestWaitMs(ctx, { name, subject, caller });
-    if (wait > 0) throw tooManyTries(Math.ceil(wait / 1000));
+    await checkLimit(ctx, name, { subject, caller });
     const tally = { id: randomUUID(), name, subject, caller, expiresAt: ctx.clock.now(windowMs) };
     await ctx.db.insertInto('tallies').values(tally).execute();
     return tally.id;
