@@ -34,7 +34,7 @@ function Countdown({ until, children }) {
 }
 
 /** Counts down to the button that calls `send({ attemptId })` for a new code. */
-export function Resend({ send }) {
+export function Resend({ send, onSent }) {
   const t = useTexts(texts);
   const toast = useToast();
   const navigation = useNavigation();
@@ -45,6 +45,7 @@ export function Resend({ send }) {
     onSuccess(answer) {
       navigation.setParams(attemptParams(answer, email));
       toast(t('resent'));
+      onSent?.();
     },
   });
   return (

@@ -22,7 +22,8 @@ export function useReopening({ anonymous }) {
   const userId = anonymous ? null : stage.userId;
 
   useEffect(() => {
-    rememberScreen([{ name, params }], { forMs: DAY_MS, userId });
+    // The server keeps an attempt for a day after its last mail.
+    rememberScreen([{ name, params }], { forMs: params.resendAt + DAY_MS - Date.now(), userId });
   }, [name, params, userId]);
   useEffect(() => navigation.addListener('beforeRemove', forgetScreen), [navigation]);
 }

@@ -66,7 +66,7 @@ export function ResetByCodeForm({ attemptId, email }) {
           <LinkStillWorks form={form} />
         </Submit>
       </Card>
-      <Resend send={resend} />
+      <Resend send={resend} onSent={() => form.setValue('code', '')} />
     </>
   );
 }

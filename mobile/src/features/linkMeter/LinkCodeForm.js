@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { linkCodeSchema } from '@utility-account/rules/schemas/linking.js';
 import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
-import { useForm } from '../../shared/form/useForm';
+import { useDraftForm } from '../../shared/form/useDraftForm';
 import { useTexts } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Heading } from '../../shared/ui/Heading';
-import { useLinkByCode } from './hooks';
+import { DRAFTS, useLinkByCode } from './hooks';
 import { texts } from './texts';
 
 export function HaveLinkCode() {
@@ -27,7 +27,7 @@ export function HaveLinkCode() {
 /** The code from the back office, for a customer whom no e-mail can prove. */
 export function LinkCodeForm() {
   const t = useTexts(texts);
-  const form = useForm({
+  const form = useDraftForm(DRAFTS.code, {
     schema: linkCodeSchema,
     initialValues: { linkCode: '' },
     onSubmit: useLinkByCode(),

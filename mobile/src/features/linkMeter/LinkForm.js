@@ -12,7 +12,7 @@ import { Card } from '../../shared/ui/Card';
 import { Heading } from '../../shared/ui/Heading';
 import { Text } from '../../shared/ui/Text';
 import { BillDrawing } from './BillDrawing';
-import { DRAFT, useLink } from './hooks';
+import { DRAFTS, useLink } from './hooks';
 import { HaveLinkCode } from './LinkCodeForm';
 import { texts } from './texts';
 
@@ -39,7 +39,7 @@ export function LinkForm({ canSkip }) {
   const t = useTexts(texts);
   const navigation = useNavigation();
   const maskedOib = useProfile()?.maskedOib;
-  const form = useDraftForm(DRAFT, {
+  const form = useDraftForm(DRAFTS.numbers, {
     schema: linkSchema,
     initialValues: { code: '', customerNumber: '' },
     onSubmit: useLink(),

@@ -7,7 +7,7 @@ import { useToast } from '../../shared/ui/Toast';
 import { confirmLink, fetchOffered, link, linkByCode, linkOffered, resendLinkCode } from './api';
 import { texts } from './texts';
 
-export const DRAFT = 'linkMeter';
+export const DRAFTS = { numbers: 'linkMeter', code: 'linkCode' };
 const OFFERED = ['offeredMeters'];
 
 export const useOfferedMeters = () => useRead(OFFERED, fetchOffered).data ?? [];
@@ -19,7 +19,7 @@ function useFinish() {
   const navigation = useNavigation();
   const stage = useStage();
   return ({ offered = [], meters }) => {
-    setDraft(stage, DRAFT, undefined);
+    for (const name of Object.values(DRAFTS)) setDraft(stage, name, undefined);
     stage.queryClient.setQueryData(OFFERED, offered);
     if (offered.length > 0) return navigation.popTo('LinkMeter', { isOffering: true });
     toast(t(meters?.length > 1 ? 'linkedMany' : 'linked'));
