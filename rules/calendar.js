@@ -27,7 +27,11 @@ function zagrebWallClock(instant) {
 
 const utcDay = (date) => date.toISOString().slice(0, 10);
 
-export const zagrebDay = (instant) => utcDay(zagrebWallClock(instant));
+/** Until 21:00 UTC the two days agree, which spares loading the time zone: slow, on a phone. */
+export function zagrebDay(instant) {
+  const date = new Date(instant);
+  return utcDay(date.getUTCHours() < 21 ? date : zagrebWallClock(date));
+}
 
 /** 'HH:MM' in Zagreb. */
 export const zagrebTime = (instant) => zagrebWallClock(instant).toISOString().slice(11, 16);

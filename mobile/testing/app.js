@@ -13,7 +13,7 @@ const nextTick = () => new Promise((resolve) => realTimeout(resolve, 1));
 /** Lets calls that are not held, storage and rendering all come to rest. */
 export async function settle() {
   let quietRounds = 0;
-  while (quietRounds < 3) {
+  while (quietRounds < 4) {
     quietRounds = standIn.isBusy() ? 0 : quietRounds + 1;
     await act(() => standIn.answered().then(() => inTurn(nextTick)));
   }

@@ -1,24 +1,21 @@
 import { focusManager } from '@tanstack/react-query';
-import { addDays, zagrebDay, zagrebInstant } from '@utility-account/rules/calendar.js';
+import { HOUR_MS, zagrebDay } from '@utility-account/rules/calendar.js';
 import { useSyncExternalStore } from 'react';
 
-let known = { day: null, from: 0, until: 0 };
+// Zagreb's midnight is always on a whole hour, so the day holds for the rest of any hour.
+let known = {};
 
 /** The day in Zagreb, wherever the phone is. */
 export function today() {
-  const now = Date.now();
-  if (now < known.from || now >= known.until) {
-    const day = zagrebDay(now);
-    known = { day, from: now, until: zagrebInstant(addDays(day, 1)).getTime() };
-  }
+  const hour = Math.floor(Date.now() / HOUR_MS);
+  if (hour !== known.hour) known = { hour, day: zagrebDay(Date.now()) };
   return known.day;
 }
 
-function watchMidnight(listener) {
+function watchHours(listener) {
   let timer;
   const wait = () => {
-    today();
-    timer = setTimeout(() => (listener(), wait()), known.until - Date.now());
+    timer = setTimeout(() => (listener(), wait()), HOUR_MS - (Date.now() % HOUR_MS));
   };
   wait();
   // Timers stand still while a phone sleeps.
@@ -27,4 +24,4 @@ function watchMidnight(listener) {
 }
 
 /** Today, rendering again at midnight, so that a cached bill turns overdue on time. */
-export const useToday = () => useSyncExternalStore(watchMidnight, today);
+export const useToday = () => useSyncExternalStore(watchHours, today);

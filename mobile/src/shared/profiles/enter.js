@@ -1,6 +1,5 @@
 import { readEntry } from './cache';
 import { queueFarewell, sendFarewells } from './farewells';
-import { clientOf } from './refresh';
 import { forgetScreen } from './resume';
 import { identityOf, newRow, saveRow, updateRow } from './rows';
 import { readSession, writeSession } from './sessions';
@@ -28,7 +27,6 @@ export async function switchProfile(userId, above = []) {
   }
   raiseStage({
     userId,
-    client: clientOf(userId),
     home,
     routes: [{ name: 'Home' }, ...above],
   });

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, useCallback, useContext } from 'react';
 import { shareFile } from '../device/files';
 import { updateRow } from './rows';
-import { refreshProfile } from './refresh';
+import { clientOf, refreshProfile } from './refresh';
 import { currentStage, findProfile, useProfileStore } from './store';
 import { inTurn } from './turns';
 
@@ -41,8 +41,8 @@ export function useProfileSetting(name, fallback) {
 
 /** A query for what the snapshot does not hold: `fetch(client)`. It lives in memory only. */
 export function useRead(queryKey, fetch, options) {
-  const { client } = useStage();
-  return useQuery({ queryKey, queryFn: () => fetch(client), ...options });
+  const { userId } = useStage();
+  return useQuery({ queryKey, queryFn: () => fetch(clientOf(userId)), ...options });
 }
 
 /**
@@ -50,10 +50,10 @@ export function useRead(queryKey, fetch, options) {
  * the query keys in `invalidates`, show the change. Pass `refresh: false` if the snapshot cannot.
  */
 export function useWrite(send, { invalidates = [], refresh = true, ...options } = {}) {
-  const { userId, client, queryClient } = useStage();
+  const { userId, queryClient } = useStage();
   return useMutation({
     async mutationFn(input) {
-      const answer = await send(client, input);
+      const answer = await send(clientOf(userId), input);
       await Promise.allSettled([
         refresh && refreshProfile(userId),
         ...invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
@@ -72,7 +72,7 @@ export function useShareFile(makeFile, options) {
   const stage = useStage();
   return useMutation({
     async mutationFn(input) {
-      const file = await makeFile(stage.client, input);
+      const file = await makeFile(clientOf(stage.userId), input);
       if (currentStage() === stage) await shareFile(stage.userId, file);
     },
     ...options,

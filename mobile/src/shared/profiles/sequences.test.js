@@ -7,7 +7,7 @@ import { people, plainStorage, rendered, snapshotOf } from '../../../testing/pro
 import { standIn } from '../../../testing/standIn';
 import { addProfile, switchProfile } from './enter';
 import { removeProfile } from './leave';
-import { refreshProfile } from './refresh';
+import { clientOf, refreshProfile } from './refresh';
 import { currentStage, findProfile } from './store';
 
 const isSignedIn = ({ user }) => findProfile(user.id)?.status === 'signedIn';
@@ -36,11 +36,11 @@ const STEPS = {
 };
 
 async function expectSealed(everyone) {
-  const { userId, client } = currentStage();
+  const { userId } = currentStage();
   for (const person of everyone) {
     const isOnStage = person.user.id === userId;
     expect(rendered().includes(person.address)).toBe(isOnStage);
-    if (isOnStage) expect(person.tokens).toContain((await client.get('/me')).config.token);
+    if (isOnStage) expect(person.tokens).toContain((await clientOf(userId).get('/me')).config.token);
     if (!isSignedIn(person)) expect(await plainStorage()).not.toContain(person.address);
     for (const other of everyone.filter((each) => each !== person)) {
       expect(await plainStorage(other.user.id)).not.toContain(person.address);

@@ -12,11 +12,11 @@ let lastKey = 0;
  * Replaces the screen tree. Whatever the last stage held in memory goes with it: its routes,
  * drafts and toasts by unmounting, and its data here.
  */
-export function raiseStage({ userId, client, home, routes }) {
+export function raiseStage({ userId, home, routes }) {
   const before = currentStage();
   const queryClient = createQueryClient();
   if (home) queryClient.setQueryData(storedKey('home'), home);
-  useProfileStore.setState({ stage: { key: ++lastKey, userId, client, queryClient, routes } });
+  useProfileStore.setState({ stage: { key: ++lastKey, userId, queryClient, routes } });
   before?.queryClient.clear();
 }
 

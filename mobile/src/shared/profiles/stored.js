@@ -1,5 +1,6 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { afterPaint } from '../afterPaint';
 import { forgetEtag, readEntry } from './cache';
 import { useStage } from './hooks';
 import { refreshProfile } from './refresh';
@@ -13,7 +14,11 @@ export function useSync(options) {
   const { userId } = useStage();
   return useQuery({
     queryKey: SYNC_KEY,
-    queryFn: () => refreshProfile(userId).then(() => true),
+    async queryFn() {
+      await afterPaint();
+      await refreshProfile(userId);
+      return true;
+    },
     enabled: Boolean(userId),
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',

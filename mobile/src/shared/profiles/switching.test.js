@@ -13,7 +13,7 @@ import {
 import { standIn } from '../../../testing/standIn';
 import { addProfile, switchProfile } from './enter';
 import { removeProfile, signOut } from './leave';
-import { refreshProfile } from './refresh';
+import { clientOf, refreshProfile } from './refresh';
 import { currentStage, findProfile, storedProfiles } from './store';
 
 let ana, mama, ivo;
@@ -86,7 +86,7 @@ describe('switching', () => {
 
   test('a write begun as A finishes as A, its retry too', async () => {
     await openApp(ana, mama);
-    const { client } = currentStage();
+    const client = clientOf(currentStage().userId);
     const send = () => client.put('/prefs', { newInvoice: true, reminders: true, offers: false });
     standIn.fail('serverError');
     await expect(send()).rejects.toMatchObject({ kind: 'server' });
