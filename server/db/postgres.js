@@ -15,6 +15,7 @@ export const types = {
 
 class Client extends pg.Client {
   #isLost = false;
+  #generation = 0;
 
   constructor(options) {
     super(options);
@@ -24,8 +25,12 @@ class Client extends pg.Client {
 
   query(text, values) {
     if (typeof text !== 'string') return super.query(text, values);
-    return super.query({ text, values, name: statementName(text) }).catch((error) => {
-      throw this.#isLost ? new DatabaseAway(error) : error;
+    const name = statementName(text) && `${statementName(text)}.${this.#generation}`;
+    return super.query({ text, values, name }).catch((error) => {
+      // A newer release has added a column, which outdates what this connection has prepared.
+      const isOutdated = error.routine === 'RevalidateCachedQuery';
+      if (isOutdated) this.#generation += 1;
+      throw this.#isLost || isOutdated ? new DatabaseAway(error) : error;
     });
   }
 }

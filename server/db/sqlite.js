@@ -33,6 +33,8 @@ function open(file) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Erased accounts and ID copies must not stay readable in the file's free pages.
+  database.pragma('secure_delete = ON');
   // SQLite's own wait for the write lock would block the whole process; `write` waits instead.
   database.pragma('busy_timeout = 0');
 

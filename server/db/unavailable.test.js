@@ -37,3 +37,14 @@ test('a connection lost in a transaction is passing; a bad query is not', onPost
   await assert.rejects(run(sql`select pg_terminate_backend(pg_backend_pid())`), isUnavailable);
   await assert.rejects(run(sql`select 1 / 0`), (error) => !isUnavailable(error));
 });
+
+test('a column added under a running server costs one 503', onPostgres, async (t) => {
+  const api = await startApi(t);
+  const ana = await api.household();
+  const status = async () => (await ana.get('/me')).status;
+  await status();
+
+  await sql`alter table users add column nickname text`.execute(api.ctx.db);
+
+  assert.deepEqual([await status(), await status()], [503, 200]);
+});

@@ -29,9 +29,12 @@ const document = {
   },
 };
 
+// The library would give a field that takes anything an empty list of types, which takes nothing.
+const converters = { mixed: () => ({}) };
+
 function toJsonSchema(yupSchema) {
   // yup gives every object a default, made of its fields' own.
-  const { default: fieldDefaults, ...schema } = convertSchema(yupSchema);
+  const { default: fieldDefaults, ...schema } = convertSchema(yupSchema, { converters });
   return schema;
 }
 
@@ -46,7 +49,7 @@ function securityOf(url, config) {
   return config?.public ? [] : [{ customer: [] }];
 }
 
-/** A multipart route gives its fields as `schema.form` and its file parts as `schema.files`. */
+/** A multipart route names its file parts in `schema.files`, and its fields in `form` or `body`. */
 function transform({ schema: { body, querystring, form, files, ...rest } = {}, url, route }) {
   const schema = {
     tags: [url.split('/')[2]],
@@ -55,7 +58,10 @@ function transform({ schema: { body, querystring, form, files, ...rest } = {}, u
     ...rest,
     ...(querystring && { querystring: toJsonSchema(querystring) }),
     ...(body && { body: toJsonSchema(body) }),
-    ...(files && { consumes: ['multipart/form-data'], body: describeMultipart(form, files) }),
+    ...(files && {
+      consumes: ['multipart/form-data'],
+      body: describeMultipart(form ?? body, files),
+    }),
   };
   return { schema, url };
 }
