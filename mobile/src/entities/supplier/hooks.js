@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { afterPaint } from '../../shared/afterPaint';
 import { publicClient } from '../../shared/api/client';
 import { endpoints } from '../../shared/api/endpoints';
 
@@ -6,6 +7,9 @@ import { endpoints } from '../../shared/api/endpoints';
 export const useSupplierInfo = () =>
   useQuery({
     queryKey: ['supplier'],
-    queryFn: async () => (await publicClient().get(endpoints.supplier)).data,
+    async queryFn() {
+      await afterPaint();
+      return (await publicClient().get(endpoints.supplier)).data;
+    },
     staleTime: Infinity,
   }).data ?? {};
