@@ -60,3 +60,11 @@ export function totalsByKind(meters, entriesOf, today) {
     return ofKind.length > 0 ? kindTotal(kind, ofKind, timelineFor) : [];
   });
 }
+
+/** Every meter's bills as `{ bill, meter }`, newest first. `billsOf` gives a meter's bills. */
+export const allBills = (meters, billsOf) =>
+  meters
+    .flatMap((meter) =>
+      billsOf(meter).map((bill) => ({ bill, meter, issued: Date.parse(bill.issuedAt) })),
+    )
+    .sort((a, b) => b.issued - a.issued);

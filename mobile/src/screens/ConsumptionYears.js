@@ -1,3 +1,9 @@
-import { Page } from '../shared/ui/Page';
+import { MeterPage } from '../features/consumption/MeterPage';
+import { Years } from '../features/consumption/years/Years';
+import { texts } from '../features/consumption/years/texts';
+import { useTexts } from '../shared/i18n/translate';
 
-export const ConsumptionYears = () => <Page />;
+export function ConsumptionYears({ route: { params } }) {
+  const t = useTexts(texts);
+  return <MeterPage title={t('title')} meterId={params.meterId} Content={Years} />;
+}

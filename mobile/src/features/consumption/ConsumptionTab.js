@@ -1,1 +1,13 @@
-export const ConsumptionTab = () => null;
+import { Scroll } from '../../shared/ui/Page';
+import { Months } from './months/Months';
+import { TimelineView } from './TimelineView';
+
+export function ConsumptionTab({ meter }) {
+  return (
+    <Scroll>
+      <TimelineView meter={meter}>
+        {(timeline) => <Months meter={meter} timeline={timeline} />}
+      </TimelineView>
+    </Scroll>
+  );
+}

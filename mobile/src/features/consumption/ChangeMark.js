@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../shared/theme/palette';
+import { useColors } from '../../shared/theme/styles';
+import { Icon } from '../../shared/ui/Icon';
+import { Text } from '../../shared/ui/Text';
+
+const LOOKS = {
+  [-1]: { icon: 'arrow-down', tone: 'good' },
+  0: { icon: 'reorder-two', tone: 'neutral' },
+  1: { icon: 'arrow-up', tone: 'warning' },
+};
+
+export const lookOf = ({ difference }) => LOOKS[Math.sign(difference)];
+
+/** More or less than a year earlier, by arrow, colour and words. `filled` makes it a pill. */
+export function ChangeMark({ change, wording, inFull, filled, variant = 'label', ...textProps }) {
+  const { icon, tone } = lookOf(change);
+  const { ink, ground } = useColors().tones[tone];
+  const pill = filled && [styles.pill, { backgroundColor: ground, borderColor: `${ink}40` }];
+  return (
+    <View style={[styles.mark, pill]}>
+      <Icon name={icon} tone={tone} size={16} />
+      <Text variant={variant} tone={tone} figures style={styles.words} {...textProps}>
+        {wording.change(change, { inFull })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1, maxWidth: '100%' },
+  pill: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: radius.round, borderWidth: 1 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { space } from '../../../shared/theme/palette';
+import { themedStyles } from '../../../shared/theme/styles';
+import { useAfterPaint } from '../useAfterPaint';
+import { MonthLabels, ValueLabels } from './labels';
+import { Plot } from './Plot';
+import { PLOT_HEIGHT, share } from './geometry';
+import { Scrubber } from './Scrubber';
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Where a screen reader's action or a key leads. */
+const destinations = ({ index, count }) => ({
+  increment: index + 1,
+  decrement: index - 1,
+  ArrowRight: index + 1,
+  ArrowUp: index + 1,
+  ArrowLeft: index - 1,
+  ArrowDown: index - 1,
+  Home: 0,
+  End: count - 1,
+});
+
+/**
+ * A `drawing` (`{ months, axis, layers }`) with its labels, as a slider over its months.
+ * `chosen` is from `useChosenSlot`, and `chosenText` is what a screen reader says of it.
+ */
+export function Chart({ drawing, wording, chosen, chosenText, label, children }) {
+  const styles = useStyles();
+  const isPainted = useAfterPaint();
+  const { index, count, choose } = chosen;
+  const obey = (command, event) => {
+    const destination = destinations(chosen)[command];
+    if (destination === undefined) return;
+    event.preventDefault?.();
+    choose(destination);
+  };
+  return (
+    <View style={styles.chart}>
+      <ValueLabels axis={drawing.axis} wording={wording} />
+      <View style={styles.plot}>
+        {children}
+        <View
+          testID="consumption-chart"
+          accessible
+          focusable
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuemin={1}
+          aria-valuemax={count}
+          aria-valuenow={index + 1}
+          aria-valuetext={chosenText}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={(event) => obey(event.nativeEvent.actionName, event)}
+          onKeyDown={(event) => obey(event.nativeEvent.key, event)}
+        >
+          <View style={[styles.cursor, { left: share(index, count), width: share(1, count) }]} />
+          <Plot {...drawing} />
+          <MonthLabels months={drawing.months} />
+          {isPainted && <Scrubber count={count} onChoose={choose} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chart: { flexDirection: 'row', paddingTop: space.page },
+  plot: { flex: 1 },
+  cursor: {
+    position: 'absolute',
+    zIndex: -1,
+    top: -space.s,
+    height: PLOT_HEIGHT + space.s,
+    backgroundColor: `${colors.accent}2e`,
+    borderTopWidth: 3,
+    borderTopColor: colors.accent,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+  },
+}));

@@ -1,0 +1,30 @@
+import { palettes } from '../../shared/theme/palette';
+import { useColors } from '../../shared/theme/styles';
+
+// Every bar, or its outline, keeps a contrast of 3 against a card.
+
+const light = {
+  electricity: palettes.light.bar,
+  gas: '#d97706',
+  low: '#0c4a6e',
+  unsplit: '#64748b',
+  exported: '#16a34a',
+  earlier: '#e2e8f0',
+  outline: palettes.light.fieldBorder,
+  ground: palettes.light.card,
+  earlierYears: ['#8391a5', '#0f766e', '#be185d', '#4338ca', '#4d7c0f'],
+};
+
+const dark = {
+  electricity: palettes.dark.bar,
+  gas: '#fbbf24',
+  low: '#0a78b5',
+  unsplit: '#9ba1a6',
+  exported: '#4ade80',
+  earlier: '#33383c',
+  outline: '#8b9399',
+  ground: palettes.dark.card,
+  earlierYears: ['#8b9399', '#2dd4bf', '#f472b6', '#a5b4fc', '#a3e635'],
+};
+
+export const useChartColors = () => (useColors() === palettes.dark ? dark : light);

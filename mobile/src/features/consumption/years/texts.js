@@ -1,0 +1,42 @@
+import { defineTexts } from '../../../shared/i18n/translate';
+
+export const texts = defineTexts('consumptionYears', {
+  en: {
+    title: 'Years',
+    year: '{{year}}',
+    soFar: '{{year}} so far',
+    against: 'Against {{before}} in the same months of {{year}}',
+    chart: 'Calendar years by month',
+    shown: 'Years in the chart',
+    totals: 'Totals',
+    pairs_one: 'against {{year}}, over {{count}} month',
+    pairs_other: 'against {{year}}, over {{count}} months',
+    incomplete: 'Incomplete: {{range}}',
+    forecast: 'Forecast for {{year}}',
+    estimate: 'Estimate',
+    about: 'about {{total}}',
+    fromLastYear: 'From your own months last year. It will adjust as this year’s come in.',
+    fromSoFar:
+      '{{soFar}} used in whole months so far; the rest follows your own seasons last year.',
+  },
+  hr: {
+    title: 'Godine',
+    year: '{{year}}.',
+    soFar: '{{year}}. do sada',
+    against: 'Prema {{before}} u istim mjesecima {{year}}.',
+    chart: 'Kalendarske godine po mjesecima',
+    shown: 'Godine na grafikonu',
+    totals: 'Ukupno',
+    pairs_one: 'prema {{year}}., u {{count}} mjesecu',
+    pairs_few: 'prema {{year}}., u {{count}} mjeseca',
+    pairs_other: 'prema {{year}}., u {{count}} mjeseci',
+    incomplete: 'Nepotpuno: {{range}}',
+    forecast: 'Prognoza za {{year}}.',
+    estimate: 'Procjena',
+    about: 'oko {{total}}',
+    fromLastYear:
+      'Prema Vašim prošlogodišnjim mjesecima. Prilagođavat će se kako stižu ovogodišnji.',
+    fromSoFar:
+      'U cijelim je mjesecima dosad potrošeno {{soFar}}; ostatak prati Vašu lanjsku sezonu.',
+  },
+});
