@@ -49,8 +49,6 @@ function History({ meter, detail }) {
   const { readings, older } = useReadingHistory(meter.id, detail.readings);
   return (
     <List
-      // FlashList would add a new top row last, where a screen reader finds it last.
-      key={readings[0]?.id}
       data={readings}
       renderItem={({ item }) => <ReadingCard meter={meter} reading={item} />}
       header={canSubmit && <SubmitButton meter={meter} />}

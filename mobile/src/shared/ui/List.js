@@ -22,6 +22,8 @@ export function List({ header, footer, empty, ...props }) {
   };
   return (
     <FlashList
+      // FlashList would add a new top row last, where a screen reader finds it last.
+      key={props.data[0]?.id}
       keyExtractor={byId}
       contentContainerStyle={usePagePadding()}
       ItemSeparatorComponent={Gap}
