@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
 import { types } from './postgres.js';
+import { DatabaseAway } from './unavailable.js';
 
 const SETTINGS = `set work_mem = '64MB'; set temp_buffers = '64MB'; set jit = off`;
 
@@ -31,9 +32,15 @@ async function* copyText(columns, batches) {
 
 /** The connection is not one of the pool's, so that requests never wait for it. */
 export async function withConnection(ctx, work) {
-  const client = new pg.Client({ connectionString: ctx.config.databaseUrl, types });
-  // A lost connection fails the running query. Unheard, it would also end the process.
-  client.on('error', () => {});
+  const client = new pg.Client({
+    types,
+    connectionString: ctx.config.databaseUrl,
+    fallback_application_name: 'utility-account import',
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  let loss;
+  client.on('error', (error) => (loss ??= error));
   const pool = { connect: async () => Object.assign(client, { release() {} }) };
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
@@ -45,10 +52,14 @@ export async function withConnection(ctx, work) {
     return pipeline(copyText(columns, batches), client.query(copyStreams.from(copy.sql)));
   }
 
-  await client.connect();
+  await client.connect().catch((error) => {
+    throw new DatabaseAway(error);
+  });
   try {
     await client.query(SETTINGS);
     return await work({ ...ctx, db, load });
+  } catch (error) {
+    throw loss ? new DatabaseAway(loss) : error;
   } finally {
     await client.end();
   }

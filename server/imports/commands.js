@@ -7,7 +7,7 @@ export function commands(program) {
         'KIND is contracts, consumption, bills, payments or readings.',
     )
     .usage('[options] KIND FILE [KIND FILE …]')
-    .argument('<pairs...>')
+    .argument('<KIND-FILE...>')
     .option('--dry-run', 'check the files and count what would change, but change nothing')
     .option('--encoding <name>', 'of all the files, such as windows-1250 (default: utf-8)')
     .option('--decimal <mark>', 'comma or point, where a file leaves 1.234 ambiguous')

@@ -1,5 +1,6 @@
 import { Worker } from 'node:worker_threads';
 import { IN_MEMORY } from '../db/sqlite.js';
+import { DatabaseAway } from '../db/unavailable.js';
 import { importFiles } from './importFiles.js';
 import { ImportRefused } from './problems.js';
 import { recordedAs } from './record.js';
@@ -20,7 +21,10 @@ export async function importApart(ctx, files, { actor, dryRun, encoding, decimal
   const { counts, problems, hasMore } = await new Promise((resolve, reject) => {
     new Worker(new URL('worker.js', import.meta.url), { workerData })
       .once('message', resolve)
-      .once('error', reject)
+      // An error loses its class on the way between threads.
+      .once('error', (error) =>
+        reject(error.name === 'DatabaseAway' ? new DatabaseAway(error.cause) : error),
+      )
       .once('exit', (code) => reject(new Error(`The import's thread ended with code ${code}`)));
   });
   if (problems) throw new ImportRefused(problems, hasMore);

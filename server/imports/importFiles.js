@@ -47,7 +47,7 @@ async function plan(ctx, names, progress) {
 async function merge(ctx, counts, progress) {
   const names = ctx.kinds.filter((name) => counts[name].added + counts[name].changed > 0);
   for (const name of progress.through('saving', names)) await KIND_BY_NAME[name].merge(ctx);
-  for (const name of names) await KIND_BY_NAME[name].announce?.(ctx);
+  for (const name of names) await KIND_BY_NAME[name].finish?.(ctx);
   await ctx.db.insertInto('imports').values({ id: randomUUID(), at: ctx.clock.now() }).execute();
 }
 

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
+import { isUnavailable } from '../db/unavailable.js';
 import { startApi } from '../testing/api.js';
 import { countRows } from './stage/tables.js';
 import { counted, edited, importer, SAMPLES, sampleRows } from './testing/files.js';
@@ -175,4 +177,36 @@ test('a metering point is as its newest contract describes it', async (t) => {
     contracts: counted(0, 0, 1),
   });
   assert.equal((await meter()).registers, 'dual');
+});
+
+const ON_POSTGRES = { skip: !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set' };
+
+test('a customer changes a contract while its new bills are merged', ON_POSTGRES, async (t) => {
+  const { user, id, load, meter } = await withCustomer(t);
+  await load({ contracts: SAMPLES.contracts });
+  const beforeCommit = async () => {
+    const { status } = await user.put(`/contracts/${id}/delivery`, { delivery: 'post' });
+    assert.deepEqual([status, (await meter()).lastBill], [200, null]);
+  };
+  await load(SAMPLES, { beforeCommit });
+  assert.equal((await meter()).lastBill.amountCents, 117882);
+});
+
+test('an import that loses its connection says so, at any step', ON_POSTGRES, async (t) => {
+  const { ctx } = await startApi(t);
+  const { load } = importer(t, ctx);
+  const disconnect = () =>
+    sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and application_name like '% import'`.execute(ctx.db);
+  const contracts = SAMPLES.contracts + SAMPLES.contracts.split('\n')[1].concat('\n').repeat(5000);
+  for (const when of ['reading', 'checking']) {
+    let ending;
+    const onProgress = ({ step }) => step === when && (ending ??= disconnect());
+    await assert.rejects(
+      load({ contracts }, { onProgress, beforeCommit: () => ending }),
+      isUnavailable,
+    );
+  }
+  await assert.rejects(load({ contracts }, { beforeCommit: disconnect }), isUnavailable);
+  assert.equal(await countRows(ctx, 'contracts'), 0);
 });

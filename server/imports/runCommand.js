@@ -15,18 +15,22 @@ function filesIn(pairs) {
   return paths.map((path, at) => ({ kind: pairs[at * 2], name: path, path }));
 }
 
+/** The percentages of the bar that each step fills. */
+const SPANS = { reading: [0, 50], checking: [50, 70], saving: [70, 100] };
+
 /** Drawn on standard error, and only on a terminal. */
 function createBar() {
-  const bar = new cliProgress.SingleBar(
-    { format: '{step} {bar} {percentage}%  {duration_formatted}', clearOnComplete: true },
-    cliProgress.Presets.shades_classic,
-  );
-  let shownStep;
+  // By default it turns off the terminal's line wrap, which Ctrl-C would leave off.
+  const options = { format: '{step} {bar} {percentage}%', clearOnComplete: true, linewrap: true };
+  const bar = new cliProgress.SingleBar(options, cliProgress.Presets.shades_classic);
   return {
     show({ step, done, total }) {
-      if (step === shownStep) return bar.update(done);
+      const [from, to] = SPANS[step];
+      const percent = from + ((to - from) * done) / total;
+      if (step === 'reading' && bar.isActive) return bar.update(percent);
+      // Starting draws at once. An update may wait for a timer, which SQLite's queries hold up.
       bar.stop();
-      bar.start(total, done, { step: (shownStep = step).padEnd(8) });
+      bar.start(100, percent, { step: step.padEnd(8) });
     },
     stop: () => bar.stop(),
   };

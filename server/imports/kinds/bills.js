@@ -93,7 +93,8 @@ export const bills = {
     await dropReplacedPdfs(ctx, TARGET.changes);
   },
 
-  async announce(ctx) {
+  /** Tells customers of their new bills, now that payments and delivery are as they will be. */
+  async finish(ctx) {
     const news = ctx.db
       .selectFrom(TARGET.changes)
       .select(['place', 'id'])

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { applyChanges, findChanges } from '../stage/changes.js';
+import { findChanges, insertNew, updateChanged } from '../stage/changes.js';
 
 const keptIfMissing = (column) =>
   sql`nullif(coalesce(${sql.ref(`wanted.${column}`)}, ${sql.ref(`stored.${column}`)}), '')`;
@@ -108,6 +108,12 @@ export async function planContracts(ctx, staged) {
   return { added, changed: all - added };
 }
 
-export async function mergeContracts(ctx) {
-  for (const target of [CUSTOMERS, POINTS, CONTRACTS]) await applyChanges(ctx, target);
+const TARGETS = [CUSTOMERS, POINTS, CONTRACTS];
+
+export async function addContracts(ctx) {
+  for (const target of TARGETS) await insertNew(ctx, target);
+}
+
+export async function updateContracts(ctx) {
+  for (const target of TARGETS) await updateChanged(ctx, target);
 }

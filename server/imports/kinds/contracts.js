@@ -4,7 +4,7 @@ import { email, identifier, oib, oneOf, optional, text } from '../read/cells.js'
 import { day, endDay } from '../read/dates.js';
 import { newId } from '../stage/newId.js';
 import { checkContracts } from './contractChecks.js';
-import { mergeContracts, planContracts } from './contractChanges.js';
+import { addContracts, planContracts, updateContracts } from './contractChanges.js';
 
 /** A row holds a contract along with its customer and its metering point. */
 export const contracts = {
@@ -48,5 +48,7 @@ export const contracts = {
     return planContracts(ctx, this.staged);
   },
 
-  merge: mergeContracts,
+  merge: addContracts,
+  // The app writes to these rows too, so they are locked only after the bulk is in.
+  finish: updateContracts,
 };

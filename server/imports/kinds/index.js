@@ -9,7 +9,7 @@ import { readings } from './readings.js';
  * - `columns` as in the file, and `complete(row)`, which checks a row and adds its `derived` ones
  * - `staged`, its temporary table, and `key`, which identifies a row; `subject` says that in words
  * - `plan(ctx)`, which checks staged rows against stored ones and answers `{ added, changed }`
- * - `merge(ctx)`, which writes the changes, and `announce(ctx)`, which runs once all is written
+ * - `merge(ctx)`, which writes the changes, and `finish(ctx)`, which follows every kind's merge
  */
 export const KIND_BY_NAME = { contracts, consumption, bills, payments, readings };
 

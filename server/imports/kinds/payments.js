@@ -18,11 +18,17 @@ const TARGET = {
 function updatePaidCents({ db }) {
   const changes = db.selectFrom(TARGET.changes);
   const touched = changes.select('billId').union(changes.select('formerBillId'));
-  const paidCents = db
-    .selectFrom('payments')
-    .select(sql`coalesce(sum(${sql.ref('payments.amountCents')}), 0)`.as('sum'))
-    .whereRef('billId', '=', 'bills.id');
-  return db.updateTable('bills').set({ paidCents }).where('id', 'in', touched).execute();
+  const sums = db
+    .selectFrom(touched.as('touched'))
+    .leftJoin('payments', 'payments.billId', 'touched.billId')
+    .select(['touched.billId', sql`coalesce(sum(amount_cents), 0)`.as('cents')])
+    .groupBy('touched.billId');
+  return db
+    .updateTable('bills')
+    .from(sums.as('sums'))
+    .set({ paidCents: sql.ref('sums.cents') })
+    .whereRef('bills.id', '=', 'sums.billId')
+    .execute();
 }
 
 export const payments = {

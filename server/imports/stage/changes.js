@@ -37,27 +37,30 @@ export async function countChanges({ db }, { changes }) {
   return { added, changed: all - added };
 }
 
-export async function applyChanges({ db }, target) {
-  const { table, changes, key, scope, updated, inserted = [] } = target;
-  const changed = db
+export function updateChanged({ db }, { table, changes, key, scope, updated }) {
+  const ofChange = (column) => sql.ref(`${changes}.${column}`);
+  return db
     .updateTable(`${table} as stored`)
     .from(changes)
-    .set(Object.fromEntries(updated.map((column) => [column, sql.ref(`${changes}.${column}`)])))
+    .set(Object.fromEntries(updated.map((column) => [column, ofChange(column)])))
+    .where((eb) => eb.and(key.map((column) => eb(`stored.${column}`, '=', ofChange(column)))))
     .where(sql`not ${isNew}`)
-    .$if(Boolean(scope), (query) => query.where(scope));
-  await key
-    .reduce(
-      (query, column) => query.whereRef(`stored.${column}`, '=', `${changes}.${column}`),
-      changed,
-    )
+    .$if(Boolean(scope), (query) => query.where(scope))
     .execute();
+}
 
-  // In the order of the key, which fills the index page by page.
+/** Inserts in the order of the key, which fills its index page by page. */
+export function insertNew({ db }, { table, changes, key, updated, inserted = [] }) {
   const columns = [...key, ...inserted, ...updated];
   const added = db.selectFrom(changes).select(columns).where(isNew);
-  await db
+  return db
     .insertInto(table)
     .columns(columns)
     .expression(key.reduce((query, column) => query.orderBy(column), added))
     .execute();
+}
+
+export async function applyChanges(ctx, target) {
+  await updateChanged(ctx, target);
+  await insertNew(ctx, target);
 }
