@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_GUESTS } from '#rules/guests.js';
 import { findUserByEmail } from '../accounts/users.js';
 import { lock, write } from '../db/write.js';
+import { countTry } from '../limits/tally.js';
 import { queueMail } from '../mail/outbox.js';
 import { authorize } from '../meters/access.js';
 import { invalidInput, notFound, Refusal } from '../refusal.js';
@@ -57,6 +58,7 @@ export const inviteGuest = (ctx, user, contractId, { email, language }) =>
     await lockInvitee(ctx, email);
     const invitee = await findUserByEmail(ctx, email);
     refuseUnlessRoom(await presentGuests(ctx, contractId), email, invitee);
+    await countTry(ctx, 'invitation', { subject: email, caller: user.id });
 
     const guest = {
       id: randomUUID(),

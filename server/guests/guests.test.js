@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LIMITS } from '../limits/limits.js';
 import { startApi } from '../testing/api.js';
 import { claimInvitations } from './claim.js';
 
@@ -102,4 +103,16 @@ test("a guest cannot be revoked through another of the holder's contracts", asyn
   const { status } = await ana.delete(`/contracts/${ana.meters[1].id}/guests/${guest.id}`);
 
   assert.equal(status, 404);
+});
+
+test('inviting and revoking in turn cannot flood a mailbox', async (t) => {
+  const { api, invite, revoke, list } = await holder(t);
+  const { perPair, windowMs } = LIMITS.invitation;
+  for (let round = 0; round < perPair; round += 1) await revoke(await invite('ivo@example.com'));
+
+  assert.equal((await invite('ivo@example.com')).status, 429);
+  assert.deepEqual(await list(), []);
+  assert.equal((await invite('eva@example.com')).status, 201);
+  api.advance(windowMs);
+  assert.equal((await invite('ivo@example.com')).status, 201);
 });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '#rules/calendar.js';
+import { param, prepared } from '../db/prepared.js';
 import { write } from '../db/write.js';
 import { notFound } from '../refusal.js';
 
@@ -7,6 +8,13 @@ const PAGE = 50;
 
 // A newcomer gets the last month's news, and not all that was ever sent.
 const NEWS_BEFORE_JOINING_MS = 30 * DAY_MS;
+
+const asReader = ({ id, createdAt }) => ({
+  id,
+  since: new Date(Date.parse(createdAt) - NEWS_BEFORE_JOINING_MS).toISOString(),
+});
+
+const ANY_READER = { id: param('id'), since: param('since') };
 
 const messageKeys = (db) => db.selectFrom('messages').select(['id', 'sentAt']);
 
@@ -31,12 +39,11 @@ export const withheldOffers = (db, user) => toEveryone(db).where(isWithheldFrom(
  * A user's own messages and those for everyone. Each half is passed through `narrow` apart, so
  * that it is one walk along the index, however long the inbox is.
  */
-function inboxOf(db, user, narrow = (half) => half) {
-  const since = new Date(Date.parse(user.createdAt) - NEWS_BEFORE_JOINING_MS).toISOString();
-  const own = messageKeys(db).where('userId', '=', user.id);
+function inboxOf(db, reader, narrow = (half) => half) {
+  const own = messageKeys(db).where('userId', '=', reader.id);
   const shared = toEveryone(db)
-    .where('sentAt', '>=', since)
-    .where((eb) => eb.not(isWithheldFrom(user)(eb)));
+    .where('sentAt', '>=', reader.since)
+    .where((eb) => eb.not(isWithheldFrom(reader)(eb)));
   const rowsOf = (half) => db.selectFrom(narrow(half).as('half')).selectAll();
   return rowsOf(own).unionAll(rowsOf(shared));
 }
@@ -48,19 +55,23 @@ const newestFirst = (query, table) =>
   query
     .orderBy(`${table}.sentAt`, 'desc')
     .orderBy(`${table}.id`, 'desc')
-    .limit(PAGE + 1);
+    .limit(sql.lit(PAGE + 1));
 
-export async function countUnread({ db }, user) {
-  const { count } = await db
-    .selectFrom(inboxOf(db, user).as('inbox'))
-    .leftJoin('messageReads', readBy(user))
+const selectUnread = prepared(({ db }) =>
+  db
+    .selectFrom(inboxOf(db, ANY_READER).as('inbox'))
+    .leftJoin('messageReads', readBy(ANY_READER))
     .select((eb) => eb.fn.countAll().as('count'))
-    .where('messageId', 'is', null)
-    .executeTakeFirst();
+    .where('messageId', 'is', null),
+);
+
+export async function countUnread(ctx, user) {
+  const [{ count }] = await selectUnread(ctx, asReader(user));
   return count;
 }
 
-const withIds = (db, user, ids) => inboxOf(db, user, (half) => half.where('id', 'in', ids));
+const withIds = (db, user, ids) =>
+  inboxOf(db, asReader(user), (half) => half.where('id', 'in', ids));
 
 async function findMessages({ db }, user, ids) {
   const found = await withIds(db, user, ids).execute();
@@ -68,20 +79,32 @@ async function findMessages({ db }, user, ids) {
   return found;
 }
 
-/** A page of messages, newest first. `before` is the id of the last one of the page before. */
-export async function listMessages(ctx, user, language, before) {
-  const [last] = before ? await findMessages(ctx, user, [before]) : [];
+function selectPage(db, reader, suffix, last) {
   const isOlder = (eb) => eb(eb.refTuple('sentAt', 'id'), '<', eb.tuple(last.sentAt, last.id));
   const page = (half) => newestFirst(last ? half.where(isOlder) : half, 'messages');
-  const suffix = language === 'hr' ? 'Hr' : 'En';
-  const query = ctx.db
-    .selectFrom(inboxOf(ctx.db, user, page).as('inbox'))
+  const query = db
+    .selectFrom(inboxOf(db, reader, page).as('inbox'))
     .innerJoin('messages', 'messages.id', 'inbox.id')
-    .leftJoin('messageReads', readBy(user))
+    .leftJoin('messageReads', readBy(reader))
     .leftJoin('bills', 'bills.id', 'messages.billId')
     .select(['inbox.id', 'kind', `title${suffix} as title`, `body${suffix} as body`])
     .select(['billId', 'bills.contractId as meterId', 'inbox.sentAt', 'readAt']);
-  const rows = await newestFirst(query, 'inbox').execute();
+  return newestFirst(query, 'inbox');
+}
+
+// Every snapshot holds the first page.
+const firstPage = {
+  Hr: prepared(({ db }) => selectPage(db, ANY_READER, 'Hr')),
+  En: prepared(({ db }) => selectPage(db, ANY_READER, 'En')),
+};
+
+/** A page of messages, newest first. `before` is the id of the last one of the page before. */
+export async function listMessages(ctx, user, language, before) {
+  const [last] = before ? await findMessages(ctx, user, [before]) : [];
+  const suffix = language === 'hr' ? 'Hr' : 'En';
+  const rows = last
+    ? await selectPage(ctx.db, asReader(user), suffix, last).execute()
+    : await firstPage[suffix](ctx, asReader(user));
   return { messages: rows.slice(0, PAGE), hasOlder: rows.length > PAGE };
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '#rules/calendar.js';
+import { findUser } from '../accounts/users.js';
 import { startApi } from '../testing/api.js';
 import { sendMessages } from './send.js';
 
@@ -136,4 +137,12 @@ test('a change of preferences leaves alone what it does not name', async (t) => 
   assert.deepEqual(await token(), [{ pushToken: null }]);
   assert.equal((await ana.put('/prefs', { offers: 'maybe' })).status, 422);
   assert.equal((await ana.put('/prefs', { offers: null })).status, 422);
+});
+
+test('saving toggles sets the language of later mail, if the call names one', async (t) => {
+  const { ctx, household } = await startApi(t);
+  const ana = await household({ language: 'en' });
+  await ana.put('/prefs', {}, { headers: { 'accept-language': 'hr' } });
+  await ana.put('/prefs', { offers: false });
+  assert.equal((await findUser(ctx, ana.user.id)).language, 'hr');
 });

@@ -1,17 +1,20 @@
 import { TOGGLES } from '#rules/messages.js';
+import { isAmong, prepared } from '../db/prepared.js';
 import { write } from '../db/write.js';
 import { markRead, withheldOffers } from './inbox.js';
 
 const ALL_ON = Object.fromEntries(TOGGLES.map((toggle) => [toggle, true]));
 
-/** The toggles of those users who have ever stored any. */
-export async function prefsByUser({ db }, userIds) {
-  if (userIds.length === 0) return new Map();
-  const rows = await db
+const selectPrefs = prepared((ctx) =>
+  ctx.db
     .selectFrom('notificationPrefs')
     .select(['userId', ...TOGGLES])
-    .where('userId', 'in', userIds)
-    .execute();
+    .where(isAmong(ctx, 'userId', 'userIds')),
+);
+
+/** The toggles of those users who have ever stored any. */
+export async function prefsByUser(ctx, userIds) {
+  const rows = await selectPrefs(ctx, { userIds });
   return new Map(rows.map(({ userId, ...prefs }) => [userId, prefs]));
 }
 

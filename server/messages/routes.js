@@ -1,4 +1,5 @@
 import { messagePageSchema, prefsSchema, readMessagesSchema } from '#rules/schemas/messages.js';
+import { updateUser } from '../accounts/users.js';
 import { countUnread, listMessages, readMessages } from './inbox.js';
 import { savePrefs } from './prefs.js';
 
@@ -21,6 +22,12 @@ export function routes(api, ctx) {
   api.put(
     '/prefs',
     { schema: { summary: 'Set notification toggles or the push token', body: prefsSchema } },
-    async ({ user, body }) => ({ prefs: await savePrefs(ctx, user, body) }),
+    async ({ user, body, headers, language }) => {
+      // Mail that no call causes, such as an e-invoice, is written in the user's stored language.
+      if (headers['accept-language'] && language !== user.language) {
+        await updateUser(ctx, user, { language });
+      }
+      return { prefs: await savePrefs(ctx, user, body) };
+    },
   );
 }
