@@ -1,16 +1,13 @@
 import { sendFile } from '../files/send.js';
 import { authorize } from '../meters/access.js';
-import { billsOf } from './list.js';
+import { viewBills } from './list.js';
 import { billPdf, findBill } from './pdf.js';
 
 export function routes(api, ctx) {
   api.get(
     '/meters/:id/bills',
     { schema: { summary: "A contract's bills, newest first" } },
-    async ({ user, params }) => {
-      const { id } = await authorize(ctx, user, params.id, 'view');
-      return { bills: (await billsOf(ctx, [id])).get(id) ?? [] };
-    },
+    async ({ user, params }) => ({ bills: await viewBills(ctx, user, params.id) }),
   );
 
   api.get(
