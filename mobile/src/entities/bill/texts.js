@@ -10,19 +10,19 @@ export const texts = defineTexts('bill', {
     due: 'Due {{day}}',
     left: '{{amount}} left to pay',
     recordedThrough:
-      'Payments are recorded up to {{day}}. If you have paid since then, do not pay again.',
+      'Payments are recorded up to {{day}}. If yours is not shown yet, do not pay again.',
     noneRecorded: 'No payments are recorded yet. If you have already paid, do not pay again.',
   },
   hr: {
     paid: 'Plaćen',
-    partial: 'Djelomično plaćen',
+    partial: 'Djelomično',
     unpaid: 'Neplaćen',
     overdue: 'Dospio',
     credit: 'Odobrenje',
     due: 'Dospijeće {{day}}',
     left: 'Preostalo {{amount}}',
     recordedThrough:
-      'Uplate su evidentirane do {{day}} Ako ste platili nakon toga, nemojte platiti ponovno.',
+      'Uplate su evidentirane do {{day}} Ako Vaša još nije vidljiva, nemojte platiti ponovno.',
     noneRecorded: 'Uplate još nisu evidentirane. Ako ste već platili, nemojte platiti ponovno.',
   },
 });

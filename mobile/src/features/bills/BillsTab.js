@@ -25,6 +25,8 @@ function Bills({ meterId, detail: { bills, hasOlderBills } }) {
   );
   return (
     <List
+      // FlashList would put a new first row last in reading order.
+      key={bills[0]?.id}
       testID="bills"
       data={all.data ?? bills}
       renderItem={renderBill}

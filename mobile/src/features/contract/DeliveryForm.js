@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { deliverySchema } from '@utility-account/rules/schemas/contracts.js';
+import { EmailField } from '../../entities/account/EmailField';
 import { Field } from '../../shared/form/Field';
 import { LeaveGuard } from '../../shared/form/LeaveGuard';
 import { Submit } from '../../shared/form/Submit';
-import { TextField } from '../../shared/form/TextField';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
 import { useProfile } from '../../shared/profiles/hooks';
@@ -49,16 +49,7 @@ export function DeliveryForm({ contract }) {
         />
       </Field>
       {form.values.delivery === 'email' && (
-        <TextField
-          testID="delivery-address"
-          form={form}
-          name="deliveryEmail"
-          label={t('emailAddress')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <EmailField testID="delivery-address" form={form} name="deliveryEmail" />
       )}
       <Submit testID="save-delivery" form={form} label={t('save')} />
       <LeaveGuard when={form.isDirty && !form.isBusy} />

@@ -27,7 +27,6 @@ export const texts = defineTexts('contract', {
     email: 'E-invoice',
     emailDetail: 'As a PDF, by e-mail',
     emailSaved: 'New bills will go to {{address}}',
-    emailAddress: 'E-mail address',
     save: 'Save',
   },
   hr: {
@@ -56,7 +55,6 @@ export const texts = defineTexts('contract', {
     email: 'E-račun',
     emailDetail: 'Kao PDF, e-poštom',
     emailSaved: 'Novi će računi stizati na {{address}}',
-    emailAddress: 'E-adresa',
     save: 'Spremi',
   },
 });
