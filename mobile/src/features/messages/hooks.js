@@ -1,0 +1,69 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useOnline } from '../../shared/api/online';
+import { useStage, useWrite } from '../../shared/profiles/hooks';
+import { clientOf } from '../../shared/profiles/refresh';
+import { useStored } from '../../shared/profiles/stored';
+import { fetchOlder, markRead } from './api';
+
+const OLDER = 'olderMessages';
+
+const nextCursor = ({ messages, hasOlder }) => (hasOlder ? messages.at(-1).id : undefined);
+
+/**
+ * `query` is the snapshot's newest page. `messages` runs on into the pages fetched so far, and
+ * `older` fetches one more.
+ */
+export function useInbox() {
+  const { userId } = useStage();
+  const query = useStored('inbox');
+  const newest = query.data;
+  const start = newest && nextCursor(newest);
+  const { data, error, isFetching, isPaused, fetchNextPage } = useInfiniteQuery({
+    // A new message moves the end of the newest page, and the older ones start again from there.
+    queryKey: [OLDER, start],
+    queryFn: ({ pageParam }) => fetchOlder(clientOf(userId), pageParam),
+    initialPageParam: start,
+    getNextPageParam: nextCursor,
+    enabled: false,
+  });
+  const pages = useMemo(() => (newest ? [newest, ...(data?.pages ?? [])] : []), [newest, data]);
+  const messages = useMemo(() => pages.flatMap((page) => page.messages), [pages]);
+  const hasOlder = Boolean(pages.at(-1)?.hasOlder);
+  const canFetch = hasOlder && !error && !isFetching && !isPaused;
+  const older = { error, isFetching, isPaused, refetch: fetchNextPage };
+  return { query, messages, hasOlder, canFetch, older };
+}
+
+/** A query for one message, which reads on through the inbox until it is found. */
+export function useMessage(messageId) {
+  const { query, messages, hasOlder, canFetch, older } = useInbox();
+  const message = messages.find(({ id }) => id === messageId);
+  const { refetch } = older;
+  useEffect(() => {
+    if (!message && canFetch) refetch({ cancelRefetch: false });
+  }, [message, messages, canFetch, refetch]);
+
+  if (message) return { data: message };
+  if (!query.data) return query;
+  return hasOlder ? older : { data: null };
+}
+
+const withRead = (id) => (older) => {
+  const read = (each) => (each.id === id ? { ...each, readAt: new Date().toISOString() } : each);
+  const pages = older?.pages.map((page) => ({ ...page, messages: page.messages.map(read) }));
+  return older && { ...older, pages };
+};
+
+/** Marks an open message as read, as soon as there is a network. */
+export function useMarkRead({ id, readAt }) {
+  const { queryClient } = useStage();
+  const isOnline = useOnline();
+  const { mutate } = useWrite(markRead, {
+    // The refreshed snapshot covers the newest page only.
+    onSuccess: (answer, id) => queryClient.setQueriesData({ queryKey: [OLDER] }, withRead(id)),
+  });
+  useEffect(() => {
+    if (!readAt && isOnline) mutate(id);
+  }, [id, readAt, isOnline, mutate]);
+}
