@@ -8,6 +8,12 @@ export const REMIND_DAYS_BEFORE_DUE = 5;
 // iOS keeps 64 scheduled notifications, so a phone gets one a day, for this many days.
 export const DAYS_PLANNED = 60;
 
+/** When a day's reminder comes: by the phone's own clock, whatever its offset is on that day. */
+export function reminderTime(day) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(year, month - 1, date, REMINDER_HOUR).getTime();
+}
+
 const byDueDate = (a, b) => Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate);
 
 /**

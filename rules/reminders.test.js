@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, daysBetween } from './calendar.js';
-import { planReminders } from './reminders.js';
+import { planReminders, reminderTime } from './reminders.js';
 
 const TODAY = '2026-10-20';
 const bill = (dueDate, paidCents = 0) => ({ dueDate, amountCents: 8000, paidCents });
@@ -42,4 +42,12 @@ test('any bills make one reminder a day at most, each with all that is due by th
     }
   });
   fc.assert(property, { seed: 9, numRuns: 30 });
+});
+
+test("reminders stay at 09:00 on the phone's clock when the clocks change", () => {
+  process.env.TZ = 'Europe/Zagreb';
+  const days = ['2026-10-24', '2026-10-25', '2027-03-27', '2027-03-28'];
+  const inUtc = (day) => new Date(reminderTime(day)).toISOString().slice(5, 16);
+
+  assert.deepEqual(days.map(inUtc), ['10-24T07:00', '10-25T08:00', '03-27T08:00', '03-28T07:00']);
 });
