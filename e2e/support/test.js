@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { simpleParser } from 'mailparser';
 import { cleanUp } from '../../bench/support/cleanUp.js';
 import { newInstallation } from '../../bench/support/installation.js';
 import { addHousehold } from '../../server/demo/household.js';
@@ -52,7 +51,7 @@ export const test = base.extend({
       const { mails } = server.mail;
       const position = () => mails.findIndex(({ to }) => to === address);
       await expect.poll(position, { intervals: [50] }).not.toBe(-1);
-      const mail = await simpleParser(mails.splice(position(), 1)[0].source);
+      const [mail] = mails.splice(position(), 1);
       return { ...mail, code: /^\d{6}/.exec(mail.subject)?.[0] };
     }),
 });
