@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { centre } from './notifications';
 import { phone } from './phone';
 import { standIn } from './standIn';
 
@@ -39,5 +40,6 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   standIn.reset();
   phone.reset();
+  centre.reset();
   await AsyncStorage.clear();
 });

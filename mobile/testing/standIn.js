@@ -85,6 +85,9 @@ export const standIn = {
 
   changeRow: (table, id, changes) => post('/stand-in/row', { table, id, changes }),
 
+  /** Puts messages in inboxes, as the server's `sendMessages` takes them. */
+  sendMessages: (messages) => post('/stand-in/messages', messages),
+
   /** 'slow', 'unreachable', 'serverError', 'refused' or 'expired' for every call; null for none. */
   fail: (mode) => void (failure = mode),
 

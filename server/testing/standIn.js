@@ -7,6 +7,7 @@ import { IN_MEMORY } from '../db/sqlite.js';
 import { write } from '../db/write.js';
 import { addHousehold } from '../demo/household.js';
 import { DEMO_SUPPLIER } from '../demo/supplier.js';
+import { sendMessages } from '../messages/send.js';
 
 const settings = { ...DEMO_SUPPLIER, LOG_LEVEL: 'error', RATE_LIMIT: '1000000' };
 const ctx = await openContext(
@@ -22,6 +23,8 @@ app.post('/stand-in/row', async ({ body: { table, id, changes } }) => {
   await write(ctx, ({ db }) => db.updateTable(table).set(changes).where('id', '=', id).execute());
   return {};
 });
+
+app.post('/stand-in/messages', ({ body }) => sendMessages(ctx, body).then(() => ({})));
 
 process.on('disconnect', () => process.exit());
 process.send(await app.listen({ host: '127.0.0.1', port: 0 }));
