@@ -69,7 +69,7 @@ test('Settings signs a device out, and changes the password and the e-mail', asy
   await expect(byId(page, 'device-row')).toHaveCount(2);
   await expectAccessible(page);
   await open('Sign out Pixel 9');
-  await expect(byId(page, 'device-row')).toHaveText(/This device/);
+  await expect(byId(page, 'device-row')).toHaveText([/This device/]);
   await page.goBack();
 
   await open('Change password');
