@@ -80,6 +80,8 @@ test('files as an office saves them', async (t) => {
       assert.deepEqual(await load({ contracts }, { encoding }), { contracts: counted(0, 0, 3) });
     }
     await refuses({ contracts: windows }, [null, null, /not an encoding/], { encoding: 'hr' });
+    const { contracts } = SAMPLES;
+    await refuses({ contracts }, [null, null, /is UTF-8/], { encoding: 'windows-1250' });
   });
 
   await t.test('have 1.234 settled by another number, however far below', async () => {

@@ -9,6 +9,12 @@ const notText = (encoding) =>
   `for Excel's CSV on Croatian Windows, or --encoding utf-16le for its Unicode Text. ` +
   'A workbook has to be saved as CSV first.';
 
+/** One-byte encodings take any bytes, so UTF-8 named as one of them would be garbled silently. */
+const isMisnamed = (bytes, encoding) =>
+  !encoding.startsWith('utf') && /[čćđšž]/i.test(bytes.toString('utf8'));
+
+const MISNAMED = 'This is UTF-8 text. Import it by itself, without --encoding.';
+
 export const ROW_TOO_LONG = `The row is longer than ${MAX_ROW_LENGTH} characters`;
 
 function countBreaks(text) {
@@ -35,6 +41,7 @@ export async function* textOf({ path, encoding = 'utf-8', onBytes }) {
   }
 
   for await (const bytes of createReadStream(path)) {
+    if (isMisnamed(bytes, decoder.encoding)) throw new Fault(MISNAMED);
     const text = rest + decoder.decode(bytes, { stream: true });
     // A CR at the very end may be half of a CRLF.
     const end = Math.max(text.lastIndexOf('\n'), text.slice(0, -1).lastIndexOf('\r')) + 1;
