@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startApi } from '../testing/api.js';
+import { isAmong, prepared } from './prepared.js';
+
+test('a prepared query is built once, and takes lists of any length', async (t) => {
+  const api = await startApi(t);
+  const { meters } = await api.household({ meters: [{}, {}, {}] });
+  const all = meters.map(({ id }) => id).sort();
+  const build = t.mock.fn((ctx) =>
+    ctx.db
+      .selectFrom('contracts')
+      .select('id')
+      .where(isAmong(ctx, 'id', 'ids'))
+      .orderBy('id'),
+  );
+  const find = prepared(build);
+
+  for (const ids of [[], all.slice(1), all]) {
+    assert.deepEqual(
+      (await find(api.ctx, { ids })).map(({ id }) => id),
+      ids,
+    );
+  }
+  assert.equal(build.mock.callCount(), 1);
+});
