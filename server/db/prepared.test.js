@@ -24,3 +24,19 @@ test('a prepared query is built once, and takes lists of any length', async (t) 
   }
   assert.equal(build.mock.callCount(), 1);
 });
+
+test('the busiest reads make few trips to the database, however many meters there are', async (t) => {
+  const api = await startApi(t);
+  const ana = await api.household({ meters: [{}, {}, {}] });
+  const meter = `/meters/${ana.meters[0].id}`;
+  const { mock } = t.mock.method(api.ctx.db.getExecutor(), 'executeQuery');
+
+  const trips = [];
+  for (const path of ['/me', '/meters', `${meter}/consumption`, `${meter}/bills`]) {
+    mock.resetCalls();
+    await ana.get(path);
+    trips.push(mock.callCount());
+  }
+
+  assert.deepEqual(trips, [1, 3, 2, 2]);
+});
