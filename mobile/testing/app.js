@@ -20,7 +20,7 @@ export async function settle() {
 }
 
 /** Forgets what is in memory, as closing the app does. What the phone stored stays. */
-export function forgetMemory() {
+function forgetMemory() {
   useProfileStore.setState(useProfileStore.getInitialState());
   onlineManager.setOnline(true);
 }

@@ -28,7 +28,7 @@ export const email = () =>
       (value) => !value || isEmail(value),
     );
 
-export const OIB_PROBLEMS = {
+const OIB_PROBLEMS = {
   notDigits: { en: 'An OIB has only digits', hr: 'OIB sadrži samo znamenke' },
   tooShort: { en: 'Too short: an OIB has 11 digits', hr: 'Prekratko: OIB ima 11 znamenki' },
   tooLong: { en: 'Too long: an OIB has 11 digits', hr: 'Predugo: OIB ima 11 znamenki' },
