@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.m,
     rowGap: 2,
+    paddingBottom: 2,
   },
 });

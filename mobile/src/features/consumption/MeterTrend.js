@@ -39,7 +39,9 @@ function Trend({ meter, timeline }) {
           </Text>
         )}
         <Text variant="caption" {...ONE_LINE}>
-          {t('lastYearOfMonths')}
+          {change && change.months < YEAR_MONTHS
+            ? t('overMonths', { count: change.months })
+            : t('lastYearOfMonths')}
         </Text>
       </View>
     </>

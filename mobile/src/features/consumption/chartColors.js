@@ -12,7 +12,7 @@ const light = {
   earlier: '#e2e8f0',
   outline: palettes.light.fieldBorder,
   ground: palettes.light.card,
-  earlierYears: ['#8391a5', '#0f766e', '#be185d', '#4338ca', '#4d7c0f'],
+  earlierYears: ['#8391a5', '#1e293b', '#0d9488', '#4338ca', '#be185d'],
 };
 
 const dark = {
@@ -24,7 +24,7 @@ const dark = {
   earlier: '#33383c',
   outline: '#8b9399',
   ground: palettes.dark.card,
-  earlierYears: ['#8b9399', '#2dd4bf', '#f472b6', '#a5b4fc', '#a3e635'],
+  earlierYears: ['#79838a', '#ecedee', '#2dd4bf', '#a5b4fc', '#f472b6'],
 };
 
 export const useChartColors = () => (useColors() === palettes.dark ? dark : light);

@@ -15,6 +15,8 @@ export const texts = defineTexts('consumption', {
     pairedMonths_one: 'Over {{count}} comparable month: {{now}} against {{before}} a year earlier',
     pairedMonths_other:
       'Over {{count}} comparable months: {{now}} against {{before}} a year earlier',
+    overMonths_one: 'Over {{count}} month',
+    overMonths_other: 'Over {{count}} months',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     high: 'High tariff',
@@ -36,6 +38,9 @@ export const texts = defineTexts('consumption', {
     pairedMonths_one: 'U {{count}} usporedivom mjesecu: {{now}} prema {{before}} godinu ranije',
     pairedMonths_few: 'U {{count}} usporediva mjeseca: {{now}} prema {{before}} godinu ranije',
     pairedMonths_other: 'U {{count}} usporedivih mjeseci: {{now}} prema {{before}} godinu ranije',
+    overMonths_one: 'U {{count}} mjesecu',
+    overMonths_few: 'U {{count}} mjeseca',
+    overMonths_other: 'U {{count}} mjeseci',
     previousMonth: 'Prethodni mjesec',
     nextMonth: 'Sljedeći mjesec',
     high: 'Viša tarifa',

@@ -1,4 +1,5 @@
-import { unitSign } from '@utility-account/rules/format.js';
+import { monthNumber, yearOf } from '@utility-account/rules/calendar.js';
+import { monthName, unitSign } from '@utility-account/rules/format.js';
 import { useMemo } from 'react';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
@@ -8,6 +9,7 @@ export const EUROS = 'EUR';
 
 /** Bars and totals are never rounded, so that the totals add up on screen too. */
 const EXACT = { decimals: 3 };
+const FIXED = { fixed: true };
 const SHORT = { short: true };
 const SMALLEST_PERCENT = 0.1;
 
@@ -20,7 +22,7 @@ function wordingFor(unit, t, format) {
   const percent = (value) => {
     const isTiny = value > 0 && value < SMALLEST_PERCENT;
     return t('percent', {
-      number: isTiny ? `<${format.number(SMALLEST_PERCENT)}` : format.number(value),
+      number: isTiny ? `<${format.number(SMALLEST_PERCENT)}` : format.number(value, FIXED),
     });
   };
   const quality = (entry) => (entry && entry.quality !== 'actual' ? t(entry.quality) : null);
@@ -36,8 +38,12 @@ function wordingFor(unit, t, format) {
     value,
     month: format.month,
     shortMonth: (month) => format.month(month, SHORT),
-    range: (first, last) =>
-      [...new Set([first, last])].map((m) => format.month(m, SHORT)).join(' – '),
+    range(first, last) {
+      const end = format.month(last, SHORT);
+      if (first === last) return end;
+      if (yearOf(first) !== yearOf(last)) return `${format.month(first, SHORT)} – ${end}`;
+      return `${monthName(monthNumber(first), format.language, SHORT)}–${end}`;
+    },
     total: (total) => (total === null ? t('noData') : amount(total)),
 
     /** 'October 2026: 240 kWh, estimated' */

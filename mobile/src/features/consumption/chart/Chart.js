@@ -7,6 +7,7 @@ import { Plot } from './Plot';
 import { PLOT_HEIGHT, share } from './geometry';
 import { Scrubber } from './Scrubber';
 
+const POINTER = 6;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Where a screen reader's action or a key leads. */
@@ -54,7 +55,10 @@ export function Chart({ drawing, wording, chosen, chosenText, label, children })
           onAccessibilityAction={(event) => obey(event.nativeEvent.actionName, event)}
           onKeyDown={(event) => obey(event.nativeEvent.key, event)}
         >
-          <View style={[styles.cursor, { left: share(index, count), width: share(1, count) }]} />
+          <View style={[styles.cursor, { left: share(index, count), width: share(1, count) }]}>
+            <View style={styles.pointer} />
+            <View style={styles.plumb} />
+          </View>
           <Plot {...drawing} />
           <MonthLabels months={drawing.months} />
           {isPainted && <Scrubber count={count} onChoose={choose} />}
@@ -67,15 +71,21 @@ export function Chart({ drawing, wording, chosen, chosenText, label, children })
 const useStyles = themedStyles((colors) => ({
   chart: { flexDirection: 'row', paddingTop: space.page },
   plot: { flex: 1 },
+  // A line, since a band behind the bar could be taken for the year-earlier one.
   cursor: {
     position: 'absolute',
     zIndex: -1,
-    top: -space.s,
-    height: PLOT_HEIGHT + space.s,
-    backgroundColor: `${colors.accent}2e`,
-    borderTopWidth: 3,
-    borderTopColor: colors.accent,
-    borderTopLeftRadius: 3,
-    borderTopRightRadius: 3,
+    top: -POINTER,
+    height: PLOT_HEIGHT + POINTER,
+    alignItems: 'center',
+  },
+  plumb: { flex: 1, width: 1, backgroundColor: colors.text },
+  pointer: {
+    borderTopWidth: POINTER,
+    borderLeftWidth: POINTER,
+    borderRightWidth: POINTER,
+    borderTopColor: colors.text,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
   },
 }));

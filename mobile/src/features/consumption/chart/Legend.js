@@ -6,6 +6,8 @@ import { isDrawn, pathOf } from './shapes';
 
 const SWATCH = [[1, 11, 13, 1]];
 
+const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
 /** A sample of each layer that is drawn and has a name in `names`. Stripes go over `barColor`. */
 export function Legend({ layers, names, barColor }) {
   const listed = layers.filter((layer) => names[layer.name] && isDrawn(layer));
@@ -19,7 +21,7 @@ export function Legend({ layers, names, barColor }) {
             <Path d={pathOf(shape === 'block' ? 'bar' : shape, SWATCH)} {...paint} />
           </Svg>
           <Text variant="caption" style={styles.name}>
-            {names[name]}
+            {capitalised(names[name])}
           </Text>
         </View>
       ))}

@@ -1,4 +1,4 @@
-const OUTLINE = { strokeWidth: 1, vectorEffect: 'non-scaling-stroke' };
+const OUTLINE = { strokeWidth: 0.8, vectorEffect: 'non-scaling-stroke' };
 
 export const outlined = (fill, stroke) => ({ fill, stroke, ...OUTLINE });
 

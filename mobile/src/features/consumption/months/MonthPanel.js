@@ -76,9 +76,9 @@ export const MonthPanel = memo(function MonthPanel({ meter, slot, wording, chose
         />
       </View>
       {change && (
-        <DetailRow label={t('difference')}>
-          <ChangeMark inFull variant="strong" change={change} wording={wording} />
-        </DetailRow>
+        <View style={styles.change}>
+          <ChangeMark filled inFull change={change} wording={wording} />
+        </View>
       )}
       {entry && <Details entry={entry} wording={wording} />}
       {isPartial && <Text variant="detail">{t('partialNote')}</Text>}
@@ -89,6 +89,7 @@ export const MonthPanel = memo(function MonthPanel({ meter, slot, wording, chose
 
 const useStyles = themedStyles((colors) => ({
   panel: { gap: space.s, borderTopWidth: 1, borderTopColor: colors.border },
+  change: { alignItems: 'center' },
   values: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   value: {
     flexGrow: 1,

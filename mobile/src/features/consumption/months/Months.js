@@ -4,6 +4,7 @@ import {
   lastSlots,
   YEAR_MONTHS,
 } from '@utility-account/rules/consumption/timeline.js';
+import { unitSign } from '@utility-account/rules/format.js';
 import { useMemo, useState } from 'react';
 import { useTexts } from '../../../shared/i18n/translate';
 import { Segments } from '../../../shared/ui/Segments';
@@ -15,7 +16,6 @@ import { MonthsCard } from './MonthsCard';
 import { MoreLinks } from './MoreLinks';
 import { Records } from './Records';
 import { texts } from './texts';
-import { unitSign } from '@utility-account/rules/format.js';
 
 /** The Consumption tab's content: 24 months in the meter's unit or, where published, in euros. */
 export function Months({ meter, timeline }) {

@@ -80,7 +80,7 @@ export function MonthsCard({ meter, slots, wording, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.m, paddingTop: space.m, gap: space.s },
+  card: { paddingHorizontal: space.m, paddingVertical: space.m, gap: space.s },
   range: { maxWidth: '100%' },
   top: {
     flexDirection: 'row',

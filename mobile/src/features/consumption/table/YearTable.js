@@ -30,16 +30,17 @@ function useRemarks(entry, wording) {
     .join(' • ');
 }
 
-function MonthRow({ slot, wording }) {
+function MonthRow({ slot, decimals, wording }) {
   const styles = useStyles();
-  const { language } = useFormat();
+  const format = useFormat();
   const change = changeOf([slot]);
   const remarks = useRemarks(slot.entry, wording);
-  const number = (entry) => (entry ? wording.number(entry.quantity) : NOTHING);
+  const number = (entry) =>
+    entry ? format.number(entry.quantity, { decimals, fixed: true }) : NOTHING;
   return (
     <View role="row" accessible testID="table-row" style={styles.row}>
       <Text role="rowheader" variant="label" style={styles.first}>
-        {monthName(monthNumber(slot.month), language, { short: true })}
+        {monthName(monthNumber(slot.month), format.language, { short: true })}
       </Text>
       <Text role="cell" variant="label" figures style={styles.cell}>
         {number(slot.entry)}
@@ -66,7 +67,7 @@ function MonthRow({ slot, wording }) {
 }
 
 /** One year's `slots`, each beside the same month of the year before. Rows wrap at large text. */
-export function YearTable({ year, slots, wording }) {
+export function YearTable({ year, slots, decimals, wording }) {
   const t = useTexts(texts);
   const styles = useStyles();
   const headings = [wording.sign, year, year - 1, t('change')];
@@ -92,7 +93,7 @@ export function YearTable({ year, slots, wording }) {
           ))}
         </View>
         {slots.map((slot) => (
-          <MonthRow key={slot.month} slot={slot} wording={wording} />
+          <MonthRow key={slot.month} slot={slot} decimals={decimals} wording={wording} />
         ))}
       </View>
     </Card>

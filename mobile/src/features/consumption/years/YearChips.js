@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../../shared/i18n/translate';
-import { radius, space, TOUCH_TARGET } from '../../../shared/theme/palette';
+import { TOUCH_TARGET } from '../../../shared/theme/palette';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
@@ -25,7 +25,7 @@ export function YearChips({ years, shown, onChange }) {
         >
           <Icon
             name={shown.includes(year) ? 'checkbox' : 'square-outline'}
-            size={20}
+            size={18}
             color={color}
           />
           <Text variant="label" figures>
@@ -41,10 +41,11 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   chip: {
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.xs,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    borderRadius: radius.field,
+    gap: 2,
   },
 });

@@ -14,7 +14,8 @@ import { YearTotals } from './YearTotals';
 /** The newest year against the same months of the one before. */
 function LatestYear({ latest: { year, total, change, months, firstMonth, lastMonth }, wording }) {
   const t = useTexts(texts);
-  const name = t(year === yearOf(useToday()) ? 'soFar' : 'year', { year });
+  const range = wording.range(firstMonth, lastMonth);
+  const isRunning = year === yearOf(useToday());
   const comparison = () =>
     change.months < months
       ? wording.pairs(change)
@@ -22,7 +23,7 @@ function LatestYear({ latest: { year, total, change, months, firstMonth, lastMon
   return (
     <Figure
       testID="year-summary"
-      title={`${name} • ${wording.range(firstMonth, lastMonth)}`}
+      title={isRunning ? `${t('soFar')} • ${range}` : range}
       total={total}
       change={change}
       wording={wording}
