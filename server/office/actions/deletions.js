@@ -2,6 +2,7 @@ import { forgetAddress } from '../../accounts/forget.js';
 import { forgetDeliveryChoice } from '../../contracts/delivery.js';
 import { lock } from '../../db/write.js';
 import { groupBy } from '../../groupBy.js';
+import { forgetTries } from '../../limits/tally.js';
 import { queueMail } from '../../mail/outbox.js';
 import { Refusal } from '../../refusal.js';
 import { id } from '../fields.js';
@@ -47,6 +48,8 @@ async function eraseUser(ctx, { id }) {
   for (const link of links) await forgetDeliveryChoice(ctx, link);
   await db.deleteFrom('guests').where('inviteEmail', '=', user.email).execute();
   await forgetAddress(ctx, user.email);
+  // What they tried may name other people, such as those whom they invited.
+  await forgetTries(ctx, { caller: id });
   await db.deleteFrom('users').where('id', '=', id).execute();
   await queueMail(ctx, 'profileDeleted', { to: user.email, language: user.language });
   return { id, state: 'deleted' };
