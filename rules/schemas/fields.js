@@ -2,7 +2,10 @@ import { string } from 'yup';
 import { normalizeOib, oibFault } from '../oib.js';
 import { REQUIRED } from './check.js';
 
-export const tooLong = (max) => ({ en: `Use at most ${max} characters`, hr: `Najviše ${max} znakova` });
+export const tooLong = (max) => ({
+  en: `Use at most ${max} characters`,
+  hr: `Najviše ${max} znakova`,
+});
 
 /** A string that is cleaned before it is checked. */
 export const cleaned = (clean) =>

@@ -30,7 +30,7 @@ test(
 
     const openPdf = await download(open, 'hr');
     assert.match(textOf(openPdf), /Kupac +Đurđica Šimić/);
-    assert.match(textOf(openPdf), /Preostalo za platiti +50,00\s€/);
+    assert.match(textOf(openPdf), /Preostali iznos +50,00\s€/);
     const fields = (await scanBarcode(pictureOf(openPdf))).text.split('\n');
     assert.deepEqual(
       [fields[2], fields[3], fields[11]],

@@ -6,7 +6,7 @@ import { useTexts } from '../../shared/i18n/translate';
 import { space } from '../../shared/theme/palette';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
-import { KIND_LOOKS, streetOf, useKindName } from '../meter/describe';
+import { KIND_LOOKS, placeOf, useKindName } from '../meter/describe';
 import { BillStatus } from './BillStatus';
 import { texts } from './texts';
 
@@ -31,18 +31,20 @@ function Row({ bill, meterId, children, ...props }) {
   );
 }
 
-/** One of a meter's bills, by its amount and period. It opens the bill. */
-export function BillRow({ bill }) {
+/** One of a meter's bills, by its amount and period. It opens the bill. A list that mixes meters gives the `meter` too. */
+export function BillRow({ bill, meter }) {
   const t = useTexts(texts);
   const format = useFormat();
+  const kindName = useKindName();
   const remaining = remainingCents(bill);
+  const lines = [meter && placeOf(meter, kindName), format.period(bill.periodFrom, bill.periodTo)];
   return (
     <Row
       bill={bill}
       meterId={bill.meterId}
-      icon="receipt-outline"
+      {...(meter ? KIND_LOOKS[meter.kind] : { icon: 'receipt-outline' })}
       title={format.money(bill.amountCents)}
-      detail={format.period(bill.periodFrom, bill.periodTo)}
+      detail={lines.filter(Boolean).join('\n')}
     >
       {remaining > 0 && remaining !== bill.amountCents && (
         <Text variant="label">{t('left', { amount: format.money(remaining) })}</Text>
@@ -61,7 +63,7 @@ export function OpenBillRow({ bill, meter }) {
       meterId={meter.id}
       {...KIND_LOOKS[meter.kind]}
       title={format.money(remainingCents(bill))}
-      detail={`${kindName(meter.kind)} • ${streetOf(meter)}`}
+      detail={placeOf(meter, kindName)}
     />
   );
 }

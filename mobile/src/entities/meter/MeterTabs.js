@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../shared/i18n/translate';
-import { space } from '../../shared/theme/palette';
+import { PINNED_TEXT_SCALE, space } from '../../shared/theme/palette';
 import { Icon } from '../../shared/ui/Icon';
 import { Segments } from '../../shared/ui/Segments';
 import { Text } from '../../shared/ui/Text';
@@ -26,7 +26,10 @@ export function MeterTabs({ meter, tab, onChange }) {
     <View style={styles.top}>
       <View style={styles.identity}>
         <Icon name={icon} tone={tone} size={16} />
-        <Text variant="detail">{`${t(meter.kind)} • ${meter.code}`}</Text>
+        <Text
+          variant="detail"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        >{`${t(meter.kind)} • ${meter.code}`}</Text>
         <MeterStanding meter={meter} />
       </View>
       <Segments label={t('tabs')} options={options} value={tab} onChange={onChange} />

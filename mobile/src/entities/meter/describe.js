@@ -19,3 +19,6 @@ export const canChange = (meter, today) => meter.role === 'holder' && isActive(m
 
 /** Answers a function from 'electricity' or 'gas' to its name. */
 export const useKindName = () => useTexts(texts);
+
+/** 'Gas • Ilica 10' */
+export const placeOf = (meter, kindName) => `${kindName(meter.kind)} • ${streetOf(meter)}`;

@@ -16,7 +16,7 @@ export const texts = defineTexts('meter', {
     electricity: 'Električna energija',
     gas: 'Plin',
     followed: 'Pratite kao gost',
-    ended: 'Završio {{day}}',
+    ended: 'Ugovor završio {{day}}',
     tabs: 'Odjeljci',
     consumption: 'Potrošnja',
     bills: 'Računi',

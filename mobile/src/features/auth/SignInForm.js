@@ -6,7 +6,7 @@ import { DemoPeople } from '../../entities/supplier/demo';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
-import { addProfile } from '../../shared/profiles/enter';
+import { useAddProfile } from '../../shared/profiles/useAddProfile';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Text } from '../../shared/ui/Text';
@@ -17,6 +17,7 @@ import { WayOut } from './Welcome';
 export function SignInForm({ email = '' }) {
   const t = useTexts(texts);
   const navigation = useNavigation();
+  const addProfile = useAddProfile();
   const form = useForm({
     schema: signInSchema,
     initialValues: { email, password: '' },

@@ -9,7 +9,7 @@ import { ReminderNote } from '../../entities/code/ReminderNote';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
-import { addProfile } from '../../shared/profiles/enter';
+import { useAddProfile } from '../../shared/profiles/useAddProfile';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { resend, verify } from './api';
@@ -17,13 +17,6 @@ import { AddressInUse, ownAddress } from './ownAddress';
 import { texts } from './texts';
 
 const correctionSchema = object({ email: ownAddress() });
-
-/** A guest came to follow someone else's meter, and has none to link. */
-async function finishRegistering(entered) {
-  const session = await verify(entered);
-  const linkMeter = { name: 'LinkMeter', params: { isSignUp: true } };
-  await addProfile(session, session.isGuest ? [] : [linkMeter]);
-}
 
 /** Moves the same attempt to another address, so that nothing else is typed again. */
 function Correction({ attemptId, email, onDone }) {
@@ -54,6 +47,14 @@ export function VerifyForm({ attemptId, email }) {
   const t = useTexts(texts);
   const navigation = useNavigation();
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const addProfile = useAddProfile();
+
+  async function finishRegistering(entered) {
+    const session = await verify(entered);
+    // A guest came to follow someone else's meter, and has none to link.
+    const above = session.isGuest ? [] : [{ name: 'LinkMeter', params: { isSignUp: true } }];
+    await addProfile(session, above);
+  }
 
   if (isCorrecting) {
     return (

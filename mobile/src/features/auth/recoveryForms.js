@@ -9,7 +9,7 @@ import { Resend } from '../../entities/code/Resend';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
-import { addProfile } from '../../shared/profiles/enter';
+import { useAddProfile } from '../../shared/profiles/useAddProfile';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Heading } from '../../shared/ui/Heading';
@@ -51,6 +51,7 @@ export function ForgotForm({ email = '' }) {
 export function ResetByCodeForm({ attemptId, email }) {
   const t = useTexts(texts);
   useReopening({ anonymous: true });
+  const addProfile = useAddProfile();
   const form = useForm({
     schema: byCodeSchema,
     initialValues: { code: '', password: '' },
@@ -74,6 +75,7 @@ export function ResetByCodeForm({ attemptId, email }) {
 export function ResetByLinkForm({ secret }) {
   const t = useTexts(texts);
   const navigation = useNavigation();
+  const addProfile = useAddProfile();
   const form = useForm({
     schema: byLinkSchema,
     initialValues: { password: '' },

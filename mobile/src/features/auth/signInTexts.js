@@ -27,7 +27,7 @@ export const texts = defineTexts('signIn', {
     again: 'Prijavite se ponovno',
     expired: 'Prijava profila {{name}} je istekla.',
     forgot: 'Zaboravili ste lozinku?',
-    newHere: 'Prvi put ste ovdje? Trebaju Vam samo račun i OIB.',
+    newHere: 'Prvi put ste ovdje? Trebaju Vam samo OIB i račun za struju ili plin.',
     register: 'Registriraj se',
     switchProfile: 'Promijeni profil',
     cancel: 'Odustani',

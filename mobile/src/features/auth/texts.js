@@ -61,7 +61,7 @@ export const texts = defineTexts('auth', {
     forgot: 'Zaboravljena lozinka',
     forgotTitle: 'Postavite novu lozinku',
     forgotDetail: 'Upišite adresu kojom se prijavljujete i poslat ćemo Vam kod.',
-    useLink: 'U porukama koje smo već poslali nalazi se poveznica. Ona vrijedi i sada.',
+    useLink: 'Poveznica iz ranije poruke i dalje vrijedi.',
     reset: 'Nova lozinka',
     sentIfKnown: 'Ako za ovu adresu postoji korisnički račun, na nju smo poslali kod:',
     chooseTitle: 'Odaberite novu lozinku',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { remainingCents } from '@utility-account/rules/bills.js';
 import { BillStatus } from '../../entities/bill/BillStatus';
 import { PaymentsRecorded } from '../../entities/bill/PaymentsRecorded';
-import { streetOf, useKindName } from '../../entities/meter/describe';
+import { placeOf, useKindName } from '../../entities/meter/describe';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
@@ -22,10 +22,7 @@ export function BillSheet({ bill, meter, home }) {
   const pdf = useOpenPdf();
   return (
     <>
-      <Heading
-        title={format.money(bill.amountCents)}
-        subtitle={`${kindName(meter.kind)} • ${streetOf(meter)}`}
-      />
+      <Heading title={format.money(bill.amountCents)} subtitle={placeOf(meter, kindName)} />
       <Card>
         <DetailRow label={t('status')}>
           <BillStatus bill={bill} />
@@ -58,7 +55,7 @@ export function BillSheet({ bill, meter, home }) {
         onPress={() => pdf.mutate(bill)}
       />
       <Payments bill={bill} />
-      <PaymentsRecorded through={home.paymentsRecordedThrough} />
+      {remainingCents(bill) > 0 && <PaymentsRecorded through={home.paymentsRecordedThrough} />}
     </>
   );
 }

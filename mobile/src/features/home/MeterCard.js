@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BillStatus } from '../../entities/bill/BillStatus';
 import { isActive, KIND_LOOKS, useKindName } from '../../entities/meter/describe';
 import { MeterStanding } from '../../entities/meter/MeterStanding';
+import { isTextLarge } from '../../shared/device/textSize';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
 import { space } from '../../shared/theme/palette';
@@ -63,7 +64,7 @@ export const MeterCard = memo(function MeterCard({ meter, Trend }) {
       onPress={() => navigation.navigate('MeterDetail', { meterId: meter.id })}
     >
       <View style={styles.identity}>
-        <RoundIcon name={icon} tone={tone} />
+        {!isTextLarge() && <RoundIcon name={icon} tone={tone} />}
         <View style={styles.words}>
           <Text variant="strong">{meter.address}</Text>
           <Text variant="detail">{`${kindName(meter.kind)} • ${meter.code}`}</Text>

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { pictureOf } from '../../shared/device/picture';
 import { radius, space } from '../../shared/theme/palette';
 import { themedStyles } from '../../shared/theme/styles';
 
@@ -26,7 +27,7 @@ export function Barcode({ drawing: { path, width, height }, label, ref }) {
   useImperativeHandle(ref, () => ({
     async toPng() {
       const bounds = { width: width * SHARED_MODULE_SIZE, height: height * SHARED_MODULE_SIZE };
-      const base64 = await new Promise((resolve) => svg.current.toDataURL(resolve, bounds));
+      const base64 = await pictureOf(svg.current, bounds);
       return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
     },
   }));

@@ -26,7 +26,7 @@ export const texts = defineTexts('payment', {
     barcodeFor: 'Barkod za plaćanje iznosa {{amount}}',
     howToPay: 'Skenirajte ga aplikacijom svoje banke ili s njom podijelite sliku na ovom telefonu.',
     share: 'Podijeli barkod',
-    nothingToPay: 'Nema ništa za platiti',
+    nothingToPay: 'Nema iznosa za plaćanje',
     recipient: 'Primatelj',
     iban: 'IBAN',
     ibanCopy: 'Kopiraj IBAN',

@@ -1,5 +1,6 @@
 import { line } from '@utility-account/rules/schemas/fields.js';
 import { object } from 'yup';
+import { LeaveGuard } from '../../shared/form/LeaveGuard';
 import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
 import { useForm } from '../../shared/form/useForm';
@@ -29,6 +30,7 @@ export function NicknameForm({ profile, onSaved }) {
         autoCapitalize="words"
       />
       <Submit testID="save-nickname" form={form} label={t('save')} anonymous />
+      <LeaveGuard when={form.isDirty && !form.isBusy} />
     </Card>
   );
 }

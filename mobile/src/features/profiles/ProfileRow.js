@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../entities/profile/Avatar';
+import { DiscardDialog } from '../../shared/form/LeaveGuard';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
 import { switchProfile } from '../../shared/profiles/enter';
@@ -46,12 +48,15 @@ export function ProfileRow({ profile }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { userId, email, status, nickname, displayName, maskedOib } = profile;
-  const isCurrent = useStage().userId === userId;
+  const stage = useStage();
+  const isCurrent = stage.userId === userId;
+  const [isAsking, setIsAsking] = useState(false);
 
   function choose() {
     if (isCurrent) navigation.popTo('Home');
-    else if (status === 'signedIn') switchProfile(userId);
-    else navigation.navigate('SignIn', { email });
+    else if (status !== 'signedIn') navigation.navigate('SignIn', { email });
+    else if (stage.drafts.size > 0) setIsAsking(true);
+    else switchProfile(userId);
   }
 
   return (
@@ -76,6 +81,9 @@ export function ProfileRow({ profile }) {
           onPress={() => navigation.navigate('ManageProfile', { userId })}
         />
       </View>
+      {isAsking && (
+        <DiscardDialog onDiscard={() => switchProfile(userId)} onKeep={() => setIsAsking(false)} />
+      )}
     </View>
   );
 }

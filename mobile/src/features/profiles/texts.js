@@ -4,7 +4,7 @@ export const texts = defineTexts('profiles', {
   en: {
     title: 'Profiles',
     add: 'Add profile',
-    addDetail: 'Look after someone else’s account too. Nobody is signed out.',
+    addDetail: 'Add a family member’s profile. The others stay signed in.',
     due: '{{amount}} due',
     nothingDue: 'Nothing due',
     signInAgain: 'Sign in again',
@@ -22,8 +22,8 @@ export const texts = defineTexts('profiles', {
   hr: {
     title: 'Profili',
     add: 'Dodaj profil',
-    addDetail: 'Brinite se i o tuđem korisničkom računu. Nitko se ne odjavljuje.',
-    due: 'Za platiti {{amount}}',
+    addDetail: 'Dodajte profil člana obitelji. Ostali profili ostaju prijavljeni.',
+    due: 'Dug {{amount}}',
     nothingDue: 'Nema duga',
     signInAgain: 'Prijavite se ponovno',
     unread_one: '{{count}} nepročitana poruka',

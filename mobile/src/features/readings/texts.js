@@ -21,7 +21,7 @@ export const texts = defineTexts('readings', {
     closed: 'Only the holder of an active contract can submit readings.',
   },
   hr: {
-    submitReading: 'Dostava očitanja',
+    submitReading: 'Dostavi očitanje',
     none: 'Još nema očitanja',
     noneDetail: 'Pošaljite stanje brojila kako bi računi pratili Vašu stvarnu potrošnju.',
     showOlder: 'Prikaži starija očitanja',

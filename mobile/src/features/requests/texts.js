@@ -45,7 +45,7 @@ export const texts = defineTexts('requests', {
     noAddress: 'Opskrbljivač je nema u evidenciji',
     linkFirst: 'Najprije povežite mjerno mjesto',
     linkFirstDetail: 'Tako opskrbljivač zna čiju adresu treba promijeniti.',
-    linkMeter: 'Poveži mjerno mjesto',
+    linkMeter: 'Poveži brojilo',
     newAddress: 'Nova adresa',
     street: 'Ulica',
     houseNumber: 'Kućni broj',

@@ -14,6 +14,7 @@ export function watchPresence() {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
+    setFocused(AppState.currentState !== 'background');
     const watch = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
     return () => watch.remove();
   });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/palette';
 import { Text } from '../ui/Text';
 
-/** A label above any control, with its error, or else its hint, below. */
+/** A label above any control, with its error and its hint below. */
 export function Field({ label, hint, error, noteId, children }) {
   return (
     <View style={styles.field}>
@@ -13,8 +13,8 @@ export function Field({ label, hint, error, noteId, children }) {
           {error}
         </Text>
       ) : null}
-      {!error && hint ? (
-        <Text id={noteId} variant="detail">
+      {hint ? (
+        <Text id={error ? undefined : noteId} variant="detail">
           {hint}
         </Text>
       ) : null}

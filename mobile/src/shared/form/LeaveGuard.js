@@ -1,16 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useTexts } from '../i18n/translate';
+import { useStage } from '../profiles/hooks';
 import { texts } from '../texts';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-/** Asks before going back would throw away what was typed. */
-export function LeaveGuard({ when }) {
+export function DiscardDialog({ onDiscard, onKeep }) {
   const t = useTexts(texts);
-  const navigation = useNavigation();
-  const [action, setAction] = useState(null);
-  usePreventRemove(when, ({ data }) => setAction(data.action));
-  if (!action) return null;
   return (
     <ConfirmDialog
       title={t('discardTitle')}
@@ -18,8 +14,29 @@ export function LeaveGuard({ when }) {
       confirmLabel={t('discard')}
       cancelLabel={t('keepEditing')}
       danger
-      onConfirm={() => (setAction(null), navigation.dispatch(action))}
-      onCancel={() => setAction(null)}
+      onConfirm={onDiscard}
+      onCancel={onKeep}
+    />
+  );
+}
+
+/** Asks before going back, or switching profile, would throw away what was typed. */
+export function LeaveGuard({ when }) {
+  const navigation = useNavigation();
+  const { drafts } = useStage();
+  const id = useId();
+  const [action, setAction] = useState(null);
+  usePreventRemove(when, ({ data }) => setAction(data.action));
+  useEffect(() => {
+    if (when) drafts.add(id);
+    return () => drafts.delete(id);
+  }, [drafts, id, when]);
+
+  if (!action) return null;
+  return (
+    <DiscardDialog
+      onDiscard={() => (setAction(null), navigation.dispatch(action))}
+      onKeep={() => setAction(null)}
     />
   );
 }

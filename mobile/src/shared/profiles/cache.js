@@ -20,7 +20,10 @@ const MARKS = { home: 'meters', inbox: 'messages', summary: 'updatedAt', meter: 
 /** `name` is 'home', 'inbox', 'summary' or a `meterEntry`. Null when missing or damaged. */
 export async function readEntry(userId, name) {
   const value = await readStored(keyOf(userId, name));
-  return value?.[MARKS[name.split('.')[0]]] ? value : null;
+  if (value?.[MARKS[name.split('.')[0]]]) return value;
+  // The server would answer "unchanged", and leave the entry missing.
+  forgetEtag(userId);
+  return null;
 }
 
 export const allowance = () => CACHE_BUDGET / Math.max(1, signedInProfiles().length);
@@ -31,7 +34,7 @@ export async function saveSummary(userId, summary) {
 }
 
 /** Makes the next refresh a whole one. */
-export const forgetEtag = (userId) =>
+const forgetEtag = (userId) =>
   summaryOf(userId) && setSummary(userId, { ...summaryOf(userId), etag: null });
 
 /** Stores what fits. The ETag is kept only with the whole snapshot, which it then stands for. */
@@ -62,7 +65,10 @@ export async function dropCache(userId) {
   await deleteStored(await storedKeys(keyOf(userId, '')));
 }
 
-export const dropEveryCache = async () => deleteStored(await storedKeys(ANY_VERSION));
+export async function dropEveryCache() {
+  for (const { userId } of signedInProfiles()) forgetEtag(userId);
+  await deleteStored(await storedKeys(ANY_VERSION));
+}
 
 /** Drops entries of other versions, and those that an interrupted sign-out left. */
 export async function dropStrayEntries() {

@@ -47,7 +47,7 @@ export async function addProfile(session, above = []) {
   });
   sendFarewells();
   await forgetScreen();
-  const wanted = awaited?.userId === user.id ? [awaited.route] : [];
+  const wanted = awaited?.userId === user.id ? awaited.above : [];
   awaited = null;
   await switchProfile(user.id, [...wanted, ...above]);
 }
@@ -62,10 +62,11 @@ export async function openRoute(route) {
 export async function openInProfile(userId, route) {
   const profile = findProfile(userId);
   if (!profile) return openRoute({ name: 'Profiles', params: { isLinkOrphaned: true } });
+  const above = route.name === 'Home' ? [] : [route];
   if (profile.status !== 'signedIn') {
-    awaited = { userId, route };
+    awaited = { userId, above };
     return openRoute(signInRoute(profile));
   }
-  if (currentStage()?.userId === userId && route.name !== 'Home') return openRoute(route);
-  return switchProfile(userId, route.name === 'Home' ? [] : [route]);
+  if (currentStage()?.userId === userId && above.length > 0) return openRoute(route);
+  return switchProfile(userId, above);
 }

@@ -9,13 +9,16 @@ const KEY = 'session.ended';
 /** Keeps the list under secure storage's 2 KB. */
 const MOST = 40;
 
-const waiting = async () => JSON.parse(await readSecret(KEY)) ?? [];
+const waiting = async () => (await readSecret(KEY))?.split(' ') ?? [];
 
 const keep = (secrets) =>
-  secrets.length > 0 ? writeSecret(KEY, JSON.stringify(secrets.slice(-MOST))) : deleteSecret(KEY);
+  secrets.length > 0 ? writeSecret(KEY, secrets.slice(-MOST).join(' ')) : deleteSecret(KEY);
 
-/** Call inside a turn. */
-export const queueFarewell = async ({ endSecret }) => keep([...(await waiting()), endSecret]);
+/** Call inside a turn. Should this fail, the session ends unused after its idle days. */
+export const queueFarewell = ({ endSecret }) =>
+  waiting()
+    .then((secrets) => keep([...secrets, endSecret]))
+    .catch(() => {});
 
 export async function sendFarewells() {
   try {

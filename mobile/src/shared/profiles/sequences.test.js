@@ -40,7 +40,8 @@ async function expectSealed(everyone) {
   for (const person of everyone) {
     const isOnStage = person.user.id === userId;
     expect(rendered().includes(person.address)).toBe(isOnStage);
-    if (isOnStage) expect(person.tokens).toContain((await clientOf(userId).get('/me')).config.token);
+    if (isOnStage)
+      expect(person.tokens).toContain((await clientOf(userId).get('/me')).config.token);
     if (!isSignedIn(person)) expect(await plainStorage()).not.toContain(person.address);
     for (const other of everyone.filter((each) => each !== person)) {
       expect(await plainStorage(other.user.id)).not.toContain(person.address);

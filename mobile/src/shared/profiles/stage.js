@@ -16,7 +16,8 @@ export function raiseStage({ userId, home, routes }) {
   const before = currentStage();
   const queryClient = createQueryClient();
   if (home) queryClient.setQueryData(storedKey('home'), home);
-  useProfileStore.setState({ stage: { key: ++lastKey, userId, queryClient, routes } });
+  const stage = { key: ++lastKey, userId, queryClient, routes, drafts: new Set() };
+  useProfileStore.setState({ stage });
   before?.queryClient.clear();
 }
 
@@ -24,6 +25,7 @@ export const signInRoute = ({ email }) => ({ name: 'SignIn', params: { email } }
 
 /** Where nobody is signed in: Sign in for `expired`, else the switcher, else the welcome. */
 export function raiseGate({ expired, above = [] } = {}) {
-  const first = { name: storedProfiles().length > 0 ? 'Profiles' : 'SignIn' };
-  raiseStage({ routes: [expired ? signInRoute(expired) : first, ...above] });
+  const name = storedProfiles().length > 0 ? 'Profiles' : 'SignIn';
+  const first = expired ? signInRoute(expired) : { name };
+  raiseStage({ routes: first.name === above[0]?.name ? above : [first, ...above] });
 }

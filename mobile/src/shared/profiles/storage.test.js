@@ -103,6 +103,19 @@ describe('damage', () => {
     expect(screen.getByTestId('bill-row')).toBeOnTheScreen();
   });
 
+  test('that makes a screen fail costs only the cache', async () => {
+    await openApp(ana, mama);
+    await AsyncStorage.setItem(`cache.1.${ana.user.id}.home`, '{"meters":[7]}');
+    const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    await restartApp();
+    reported.mockRestore();
+
+    expect(routeNames()).toEqual(['Profiles']);
+    await press(screen.getByText(ana.fullName));
+    expect(rendered()).toContain(ana.address);
+  });
+
   test("to a profile's own row costs neither its session nor another profile", async () => {
     await openApp(ana, mama);
     await AsyncStorage.setItem(`profile.1.${ana.user.id}`, '{"cut of');

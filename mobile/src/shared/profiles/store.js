@@ -5,7 +5,7 @@ import { create } from 'zustand';
  * - `profiles`: `{ userId, displayName, email, maskedOib, nickname, color, status, settings,
  *   sessionRef, lastUsedAt }`, last used first; `status` is 'signedIn', 'expired' or 'signedOut'
  * - `summaries`: by user id, `{ dueCents, unreadMessages, updatedAt, etag, size }`
- * - `stage`: what is on screen, `{ key, userId, queryClient, routes }`, with no `userId`
+ * - `stage`: what is on screen, `{ key, userId, queryClient, routes, drafts }`, with no `userId`
  *   while nobody is signed in. A new stage replaces the whole screen tree.
  */
 export const useProfileStore = create(() => ({ profiles: [], summaries: {}, stage: null }));

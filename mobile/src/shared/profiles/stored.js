@@ -1,7 +1,7 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { afterPaint } from '../afterPaint';
-import { forgetEtag, readEntry } from './cache';
+import { readEntry } from './cache';
 import { useStage } from './hooks';
 import { refreshProfile } from './refresh';
 import { storedKey } from './stage';
@@ -26,18 +26,23 @@ export function useSync(options) {
   });
 }
 
+const refilled = new WeakSet();
+
+/** For a missing entry: one whole refresh, in place of any that asks only for what changed. */
+function refill(queryClient) {
+  if (refilled.has(queryClient)) return;
+  refilled.add(queryClient);
+  const sync = { queryKey: SYNC_KEY };
+  queryClient.cancelQueries(sync).then(() => queryClient.refetchQueries(sync));
+}
+
 const entryQuery = ({ userId, queryClient }, name) => ({
   queryKey: storedKey(name),
   async queryFn() {
     const stored = await readEntry(userId, name);
     // A refresh may have landed during the read.
     const entry = queryClient.getQueryData(storedKey(name)) ?? stored;
-    if (!entry && summaryOf(userId)?.etag) {
-      // The server would answer "unchanged" and leave the damaged entry missing.
-      forgetEtag(userId);
-      const sync = { queryKey: SYNC_KEY };
-      queryClient.cancelQueries(sync).then(() => queryClient.refetchQueries(sync));
-    }
+    if (!entry && summaryOf(userId)) refill(queryClient);
     return entry;
   },
   networkMode: 'always',

@@ -130,6 +130,35 @@ describe('switching', () => {
   });
 });
 
+describe('what the person was doing', () => {
+  test('is not thrown away by a switch without a question', async () => {
+    await openApp(ana, mama);
+    await navigate('SubmitReading', { meterId: ana.meters[0].id });
+    fireEvent.changeText(screen.getByTestId('reading-valueHigh'), '12345');
+
+    await switchTo(mama);
+    expect(currentStage().userId).toBe(ana.user.id);
+    await press(screen.getByText('Discard'));
+
+    expect(currentStage().userId).toBe(mama.user.id);
+  });
+
+  test('is not interrupted by a sign-in that they cancelled', async () => {
+    await openApp(ana);
+    await navigate('SignIn', { email: ivo.email });
+    const answer = standIn.hold(({ url }) => url === '/auth/login');
+    fireEvent.changeText(screen.getByTestId('sign-in-password'), ivo.password);
+    await press(screen.getByTestId('sign-in-submit'));
+    await press(screen.getByTestId('sign-in-cancel'));
+
+    answer.release();
+    await settle();
+
+    expect(storedProfiles().map(({ userId }) => userId)).toEqual([ana.user.id]);
+    expect(standIn.calls.at(-1).url).toBe('/auth/logout');
+  });
+});
+
 describe('a refused token', () => {
   test('sends that profile alone to Sign in, and someone else signing in there inherits nothing', async () => {
     await openApp(ana, mama);

@@ -68,3 +68,5 @@ export const profileColors = [
 export const space = { xs: 6, s: 8, m: 12, l: 16, page: 20, xl: 24 };
 export const radius = { s: 6, field: 8, card: 12, l: 16, round: 999 };
 export const TOUCH_TARGET = 48;
+/** Text that does not scroll away grows only this much, or it would leave no room for the rest. */
+export const PINNED_TEXT_SCALE = 1.4;

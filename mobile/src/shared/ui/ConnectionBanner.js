@@ -6,7 +6,7 @@ import { useTexts } from '../i18n/translate';
 import { useStage, useSummary } from '../profiles/hooks';
 import { useSync } from '../profiles/stored';
 import { texts } from '../texts';
-import { space } from '../theme/palette';
+import { PINNED_TEXT_SCALE, space } from '../theme/palette';
 import { themedStyles } from '../theme/styles';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -20,9 +20,11 @@ function Banner({ problem, updatedAt, children }) {
     <View role="status" testID="connection-banner" style={styles.banner}>
       <Icon name="cloud-offline-outline" tone="warning" />
       <View style={styles.words}>
-        <Text variant="label">{problem}</Text>
+        <Text variant="label" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          {problem}
+        </Text>
         {updatedAt && (
-          <Text variant="detail" tone="warning">
+          <Text variant="detail" tone="warning" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {t('lastUpdated', { moment: format.moment(updatedAt) })}
           </Text>
         )}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { isTextLarge } from '../device/textSize';
 import { space } from '../theme/palette';
 import { themedStyles } from '../theme/styles';
 import { cardStyle } from './Card';
@@ -16,7 +17,7 @@ export function ListRow(props) {
   const Frame = rest.onPress ? Touchable : View;
   return (
     <Frame {...rest} style={[styles.row, rest.style]}>
-      {leading ?? (icon && <RoundIcon name={icon} tone={tone} />)}
+      {leading ?? (icon && !isTextLarge() && <RoundIcon name={icon} tone={tone} />)}
       <View style={styles.words}>
         <Text variant="strong" style={titleStyle}>
           {title}

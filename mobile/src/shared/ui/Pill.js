@@ -16,6 +16,6 @@ export function Pill({ label, tone = 'neutral', style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.round, borderWidth: 1 },
+  pill: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.card, borderWidth: 1 },
   label: { fontWeight: '600' },
 });

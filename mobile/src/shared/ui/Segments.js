@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, TOUCH_TARGET } from '../theme/palette';
+import { PINNED_TEXT_SCALE, radius, TOUCH_TARGET } from '../theme/palette';
 import { themedStyles } from '../theme/styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,7 +20,11 @@ export function Segments({ options, value, onChange, label }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isChosen && styles.chosen]}
           >
-            <Text variant="label" style={[styles.label, isChosen && styles.chosenLabel]}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              style={[styles.label, isChosen && styles.chosenLabel]}
+            >
               {option.label}
             </Text>
           </Touchable>

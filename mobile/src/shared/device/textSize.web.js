@@ -1,0 +1,2 @@
+/** A browser zooms the whole page, not its text alone. */
+export const isTextLarge = () => false;
