@@ -135,6 +135,7 @@ test('without the camera a file is offered, a retry makes one request, and no co
   for (const [label, text] of Object.entries(address)) await type(label, text);
   losesNextAnswer = true;
   await press('Submit request');
+  await screen.findByText('Try again');
   await press('Try again');
   await act(() => currentStage().queryClient.refetchQueries({ queryKey: ['requests'] }));
   await settle();

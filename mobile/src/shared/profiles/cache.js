@@ -26,7 +26,12 @@ export async function readEntry(userId, name) {
   return null;
 }
 
-export const allowance = () => CACHE_BUDGET / Math.max(1, signedInProfiles().length);
+/** What the other profiles leave of the budget, and never less than an equal share. */
+export function allowance(userId) {
+  const others = signedInProfiles().filter((each) => each.userId !== userId);
+  const taken = others.reduce((sum, each) => sum + (summaryOf(each.userId)?.size ?? 0), 0);
+  return Math.max(CACHE_BUDGET - taken, CACHE_BUDGET / (others.length + 1));
+}
 
 export async function saveSummary(userId, summary) {
   setSummary(userId, summary);
@@ -39,7 +44,7 @@ const forgetEtag = (userId) =>
 
 /** Stores what fits. The ETag is kept only with the whole snapshot, which it then stands for. */
 export async function saveSnapshot(userId, snapshot, { etag, updatedAt }) {
-  const { texts, size, isWhole } = fitSnapshot(snapshot, allowance());
+  const { texts, size, isWhole } = fitSnapshot(snapshot, allowance(userId));
   const pairs = texts.map(([name, text]) => [keyOf(userId, name), text]);
   let isStored = true;
   try {

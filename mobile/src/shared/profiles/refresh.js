@@ -52,7 +52,7 @@ export async function refreshProfile(userId) {
   const order = ++lastStarted;
   const { etag, size } = summaryOf(userId) ?? {};
   const response = await clientOf(userId).get(endpoints.snapshot, {
-    headers: etag && size <= allowance() ? { 'If-None-Match': etag } : {},
+    headers: etag && size <= allowance(userId) ? { 'If-None-Match': etag } : {},
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
   });
 

@@ -10,6 +10,8 @@ const Gap = () => <View style={styles.gap} />;
 const byId = ({ id }) => id;
 /** These lists grow at the end, and a new first row should be seen. */
 const STAY_AT_TOP = { disabled: true };
+/** By default the first screenful is drawn and measured two rows at a time. */
+const FIRST_ROWS = { initialDrawBatchSize: 10 };
 
 /** A page-filling FlashList of rows with an `id`. Pulling it down refreshes the profile. */
 export function List({ header, footer, empty, ...props }) {
@@ -25,6 +27,7 @@ export function List({ header, footer, empty, ...props }) {
       // FlashList would add a new top row last, where a screen reader finds it last.
       key={props.data[0]?.id}
       keyExtractor={byId}
+      overrideProps={FIRST_ROWS}
       contentContainerStyle={usePagePadding()}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
