@@ -1,13 +1,16 @@
+import { GestureArea } from '../../shared/device/GestureArea';
 import { Scroll } from '../../shared/ui/Page';
 import { Months } from './months/Months';
 import { TimelineView } from './TimelineView';
 
 export function ConsumptionTab({ meter }) {
   return (
-    <Scroll>
-      <TimelineView meter={meter}>
-        {(timeline) => <Months meter={meter} timeline={timeline} />}
-      </TimelineView>
-    </Scroll>
+    <GestureArea>
+      <Scroll>
+        <TimelineView meter={meter}>
+          {(timeline) => <Months meter={meter} timeline={timeline} />}
+        </TimelineView>
+      </Scroll>
+    </GestureArea>
   );
 }

@@ -1,6 +1,7 @@
 import { changeOf, totalOf } from '@utility-account/rules/consumption/figures.js';
 import { lastSlots, YEAR_MONTHS } from '@utility-account/rules/consumption/timeline.js';
 import { StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '../../shared/afterPaint';
 import { useTexts } from '../../shared/i18n/translate';
 import { space } from '../../shared/theme/palette';
 import { Text } from '../../shared/ui/Text';
@@ -15,9 +16,11 @@ const HEIGHT = 36;
 /** Two lines of this fit the fixed height. The meter's own screen says it at full size. */
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 
-function Trend({ meter, timeline }) {
+function Trend({ meter }) {
   const t = useTexts(texts);
   const wording = useWording(meter.unit);
+  const timeline = useTimeline(meter).data;
+  if (!timeline) return null;
   if (timeline.entries.size === 0) {
     return (
       <Text variant="caption" {...ONE_LINE}>
@@ -50,10 +53,10 @@ function Trend({ meter, timeline }) {
 
 /** The last 12 months on a meter's card. Its height is fixed, so Home stays still as it loads. */
 export function MeterTrend({ meter }) {
-  const { data } = useTimeline(meter);
+  const isPainted = useAfterPaint();
   return (
     <View testID="meter-trend" style={styles.trend}>
-      {data && <Trend meter={meter} timeline={data} />}
+      {isPainted && <Trend meter={meter} />}
     </View>
   );
 }

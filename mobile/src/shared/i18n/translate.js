@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { useMemo } from 'react';
 import { currentLanguage, useLanguage } from './language';
 
 const i18n = createInstance();
@@ -10,14 +9,17 @@ export function defineTexts(namespace, byLanguage) {
   for (const [language, entries] of Object.entries(byLanguage)) {
     i18n.addResourceBundle(language, namespace, entries);
   }
-  return { namespace, byLanguage };
+  return { namespace, byLanguage, translators: {} };
+}
+
+/** Most texts have no blanks, and lists ask for the same few on every row. */
+function remembering(t) {
+  const known = {};
+  return (key, blanks) => (blanks ? t(key, blanks) : (known[key] ??= t(key)));
 }
 
 /** i18next's `t` for those texts, outside React. */
 export const translator = (texts, language = currentLanguage()) =>
-  i18n.getFixedT(language, texts.namespace);
+  (texts.translators[language] ??= remembering(i18n.getFixedT(language, texts.namespace)));
 
-export function useTexts(texts) {
-  const language = useLanguage();
-  return useMemo(() => translator(texts, language), [texts, language]);
-}
+export const useTexts = (texts) => translator(texts, useLanguage());

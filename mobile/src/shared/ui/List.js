@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '../afterPaint';
 import { useOnline } from '../api/online';
 import { useSync } from '../profiles/stored';
 import { space } from '../theme/palette';
@@ -17,6 +18,8 @@ const FIRST_ROWS = { initialDrawBatchSize: 10 };
 export function List({ header, footer, empty, ...props }) {
   const { refetch } = useSync({ subscribed: false });
   const isOnline = useOnline();
+  // The rows in sight come first; the footer and those below follow a frame later.
+  const isPainted = useAfterPaint();
   const [isPulled, setIsPulled] = useState(false);
   const refresh = () => {
     setIsPulled(true);
@@ -28,10 +31,11 @@ export function List({ header, footer, empty, ...props }) {
       key={props.data[0]?.id}
       keyExtractor={byId}
       overrideProps={FIRST_ROWS}
+      drawDistance={isPainted ? undefined : 0}
       contentContainerStyle={usePagePadding()}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListFooterComponent={footer && isPainted ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={STAY_AT_TOP}
       refreshing={isPulled && isOnline}

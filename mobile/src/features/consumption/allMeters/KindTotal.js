@@ -15,7 +15,7 @@ export function KindTotal({ kind, unit, rows, slots, total, change }) {
   const t = useTexts(texts);
   const kindName = useKindName();
   const wording = useWording(unit);
-  const count = rows.filter(({ isCounted }) => isCounted).length;
+  const count = rows.filter((row) => row.isCounted && row.total !== null).length;
   const compared = change && {
     now: wording.amount(change.now),
     before: wording.amount(change.before),

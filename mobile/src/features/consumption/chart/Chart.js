@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { useAfterPaint } from '../../../shared/afterPaint';
 import { space } from '../../../shared/theme/palette';
 import { themedStyles } from '../../../shared/theme/styles';
-import { useAfterPaint } from '../useAfterPaint';
 import { MonthLabels, ValueLabels } from './labels';
 import { Plot } from './Plot';
 import { PLOT_HEIGHT, share } from './geometry';

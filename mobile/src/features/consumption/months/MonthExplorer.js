@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { Chart } from '../chart/Chart';
 import { useChosenSlot } from '../chart/useChosenSlot';
@@ -32,6 +33,7 @@ const latestWithData = (slots) => {
 export function MonthExplorer({ meter, slots, drawing, wording, children }) {
   const t = useTexts(texts);
   const chosen = useChosenSlot(slots.length, latestWithData(slots));
+  const isPainted = useAfterPaint();
   const slot = slots[chosen.index];
   const spoken = [
     wording.entry(slot.month, slot.entry),
@@ -46,10 +48,10 @@ export function MonthExplorer({ meter, slots, drawing, wording, children }) {
         chosenText={spoken.join('; ')}
         label={t('chart')}
       >
-        <BarDescriptions slots={slots} wording={wording} />
+        {isPainted && <BarDescriptions slots={slots} wording={wording} />}
       </Chart>
       {children}
-      <MonthPanel meter={meter} slot={slot} wording={wording} chosen={chosen} />
+      {isPainted && <MonthPanel meter={meter} slot={slot} wording={wording} chosen={chosen} />}
     </>
   );
 }

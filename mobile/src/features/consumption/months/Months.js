@@ -6,9 +6,9 @@ import {
 } from '@utility-account/rules/consumption/timeline.js';
 import { unitSign } from '@utility-account/rules/format.js';
 import { useMemo, useState } from 'react';
+import { useAfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { Segments } from '../../../shared/ui/Segments';
-import { useAfterPaint } from '../useAfterPaint';
 import { EUROS, useWording } from '../wording';
 import { Forecast } from '../years/Forecast';
 import { Headline } from './Headline';

@@ -32,7 +32,7 @@ export const texts = defineTexts('consumptionMonths', {
   },
   hr: {
     finalYear: 'Završnih 12 mjeseci',
-    againstYearBefore: 'Prema {{before}} u prethodnih 12 mjeseci',
+    againstYearBefore: 'U prethodnih 12 mjeseci: {{before}}',
     nothingToCompare: 'Nema prošlogodišnjih podataka za usporedbu',
     monthsWithData: 'Mjeseci s podacima: {{count}} od 12',
     hasEstimates: 'Uključuje procijenjene mjesece',

@@ -1,7 +1,7 @@
 import { yearOf } from '@utility-account/rules/calendar.js';
 import { entriesIn } from '@utility-account/rules/consumption/figures.js';
 import { allSlots } from '@utility-account/rules/consumption/timeline.js';
-import { useAfterPaint } from '../useAfterPaint';
+import { useAfterPaint } from '../../../shared/afterPaint';
 import { useWording } from '../wording';
 import { Export } from './Export';
 import { YearTable } from './YearTable';

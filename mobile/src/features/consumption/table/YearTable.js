@@ -119,6 +119,6 @@ const useStyles = themedStyles((colors) => ({
   },
   headings: { borderTopWidth: 0 },
   first: { flexGrow: 1 },
-  cell: { minWidth: '28%', paddingLeft: 4, textAlign: 'right' },
+  cell: { minWidth: '28%', paddingLeft: space.s, textAlign: 'right' },
   remarks: { width: '100%' },
 }));

@@ -23,7 +23,7 @@ export const texts = defineTexts('consumptionYears', {
     title: 'Godine',
     year: '{{year}}.',
     soFar: 'Ove godine do sada',
-    against: 'Prema {{before}} u istim mjesecima {{year}}.',
+    against: 'U odnosu na {{before}} u istim mjesecima {{year}}.',
     chart: 'Kalendarske godine po mjesecima',
     shown: 'Godine na grafikonu',
     totals: 'Ukupno',
