@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ProfileButton } from '../entities/profile/ProfileButton';
+import { HeaderActions } from '../features/home/HeaderActions';
 import { screenNamed } from './loadScreen';
 import { OPEN_ROUTES, PROFILE_ROUTES } from './routes';
 
@@ -12,6 +13,11 @@ const SCREEN_OPTIONS = {
   headerBackButtonDisplayMode: 'minimal',
 };
 const WITH_PROFILE = { headerRight: () => <ProfileButton /> };
+const HOME = {
+  headerTitle: () => null,
+  headerLeft: () => <ProfileButton withName />,
+  headerRight: () => <HeaderActions />,
+};
 
 const screen = (name, options) => (
   <Screen key={name} name={name} getComponent={() => screenNamed(name)} options={options} />
@@ -20,7 +26,8 @@ const screen = (name, options) => (
 export function Stack({ isSignedIn }) {
   return (
     <Navigator screenOptions={SCREEN_OPTIONS}>
-      {isSignedIn && PROFILE_ROUTES.map((name) => screen(name, WITH_PROFILE))}
+      {isSignedIn &&
+        PROFILE_ROUTES.map((name) => screen(name, name === 'Home' ? HOME : WITH_PROFILE))}
       {OPEN_ROUTES.map((name) => screen(name))}
     </Navigator>
   );

@@ -5,13 +5,13 @@ import { formatDay } from '@utility-account/rules/format.js';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
-import { forgetMemory, navigate, openApp, routeNames, settle } from '../../../testing/app';
+import { navigate, openApp, routeNames, settle } from '../../../testing/app';
 import { centre } from '../../../testing/notifications';
 import { press } from '../../../testing/profiles';
 import { standIn } from '../../../testing/standIn';
 import { removeProfile } from '../../shared/profiles/leave';
 import { navigationRef } from '../../shared/profiles/stage';
-import { currentStage } from '../../shared/profiles/store';
+import { currentStage, useProfileStore } from '../../shared/profiles/store';
 import './backgroundTask';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -157,7 +157,7 @@ test('a new bill or offer gives one notice, to an open app or a closed one', asy
   expect(titles()).toEqual(['New bill']);
 
   screen.unmount();
-  forgetMemory();
+  useProfileStore.setState(useProfileStore.getInitialState());
   await send(ana, 'offer', 'Cheaper nights');
   await backgroundTask();
   await backgroundTask();
