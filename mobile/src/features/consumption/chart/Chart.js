@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useAfterPaint } from '../../../shared/afterPaint';
 import { space } from '../../../shared/theme/palette';
@@ -29,6 +30,8 @@ const destinations = ({ index, count }) => ({
 export function Chart({ drawing, wording, chosen, chosenText, label, children }) {
   const styles = useStyles();
   const isPainted = useAfterPaint();
+  // Bars start their move from where they are, so the tap's own frame need not wait for them.
+  const plotted = useDeferredValue(drawing);
   const { index, count, choose } = chosen;
   const obey = (command, event) => {
     const destination = destinations(chosen)[command];
@@ -59,7 +62,7 @@ export function Chart({ drawing, wording, chosen, chosenText, label, children })
             <View style={styles.pointer} />
             <View style={styles.plumb} />
           </View>
-          <Plot {...drawing} />
+          <Plot {...plotted} />
           <MonthLabels months={drawing.months} />
           {isPainted && <Scrubber count={count} onChoose={choose} />}
         </View>
