@@ -59,8 +59,10 @@ export const yearOf = (dayOrMonth) => Number(dayOrMonth.slice(0, 4));
 /** 1 for January. */
 export const monthNumber = (dayOrMonth) => Number(dayOrMonth.slice(5, 7));
 
-export const addMonths = (month, count) =>
-  monthOf(utcDay(new Date(Date.UTC(yearOf(month), monthNumber(month) - 1 + count))));
+export function addMonths(month, count) {
+  const months = yearOf(month) * 12 + monthNumber(month) - 1 + count;
+  return `${Math.floor(months / 12)}-${String((months % 12) + 1).padStart(2, '0')}`;
+}
 
 export const firstDayOf = (month) => `${month}-01`;
 

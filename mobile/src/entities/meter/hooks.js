@@ -13,6 +13,6 @@ export const useMeter = (meterId) =>
 /** `{ consumption, bills, hasOlderBills, readings, hasOlderReadings }` */
 export const useMeterDetail = (meterId, select) => useStored(meterEntry(meterId), select);
 
-/** The details of several meters, in their order: undefined while being read, null if missing. */
+/** The details of several meters, in their order and null if missing; undefined while being read. */
 export const useMeterDetails = (meters) =>
   useStoredMany(useMemo(() => meters.map(({ id }) => meterEntry(id)), [meters]));

@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { navigate, openApp, restartApp, settle } from '../../../testing/app';
 import { standIn } from '../../../testing/standIn';
+import { refreshProfile } from '../../shared/profiles/refresh';
 import { today } from '../../shared/today';
 import { pathOf } from './chart/shapes';
 import { MonthPanel } from './months/MonthPanel';
@@ -104,4 +105,20 @@ test('a meter without entries reads "No consumption recorded"', async () => {
 
   expect(screen.getByText('No consumption recorded')).toBeOnTheScreen();
   expect(screen.queryByTestId('consumption-chart')).toBeNull();
+});
+
+test('All meters follows a refresh', async () => {
+  const ana = await standIn.household({ meters: [{ bills: [{ paidCents: 0 }] }] });
+  await openApp(ana);
+  await navigate('AllMeters');
+  fireEvent.press(screen.getByTestId('all-bills'));
+  await settle();
+  const [{ id, amountCents }] = ana.meters[0].bills;
+  expect(screen.getByTestId('bill-row')).not.toHaveTextContent(/Paid/);
+
+  await standIn.changeRow('bills', id, { paidCents: amountCents });
+  await act(() => refreshProfile(ana.user.id));
+  await settle();
+
+  expect(screen.getByTestId('bill-row')).toHaveTextContent(/Paid/);
 });

@@ -6,7 +6,7 @@ import { profileRefreshed } from './events';
 import { expire } from './leave';
 import { identityOf, updateRow } from './rows';
 import { readToken } from './sessions';
-import { storedKey } from './stage';
+import { GATHERED_KEY, storedKey } from './stage';
 import { currentStage, signedInProfiles, summaryOf } from './store';
 import { inTurn } from './turns';
 
@@ -25,6 +25,8 @@ function showSnapshot({ queryClient }, snapshot) {
     if (!entries.has(name)) entries.set(name, null);
   }
   for (const [name, value] of entries) queryClient.setQueryData(storedKey(name), value);
+  const gathered = { queryKey: GATHERED_KEY };
+  queryClient.cancelQueries(gathered).then(() => queryClient.invalidateQueries(gathered));
 }
 
 async function keep(userId, { status, data, headers }) {

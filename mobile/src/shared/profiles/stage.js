@@ -6,6 +6,9 @@ export const navigationRef = createNavigationContainerRef();
 
 export const storedKey = (name) => ['stored', name];
 
+/** Queries that gather several stored entries. */
+export const GATHERED_KEY = ['gathered'];
+
 let lastKey = 0;
 
 /**

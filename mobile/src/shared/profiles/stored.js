@@ -1,10 +1,10 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { afterPaint } from '../afterPaint';
 import { readEntry } from './cache';
 import { useStage } from './hooks';
 import { refreshProfile } from './refresh';
-import { storedKey } from './stage';
+import { GATHERED_KEY, storedKey } from './stage';
 import { summaryOf } from './store';
 
 const SYNC_KEY = ['snapshot'];
@@ -68,10 +68,16 @@ export function useStored(name, select) {
   return { data: isSuccess ? null : undefined, error, isPaused, refetch };
 }
 
-const valuesOf = (queries) => queries.map(({ data }) => data);
-
-/** Several entries' values: undefined while being read, null when missing. */
+/** Several entries' values, each null when missing; undefined while they are being read. */
 export function useStoredMany(names) {
   const stage = useStage();
-  return useQueries({ queries: names.map((name) => entryQuery(stage, name)), combine: valuesOf });
+  const read = (name) => stage.queryClient.ensureQueryData(entryQuery(stage, name));
+  // One observer for all of them: one each made a screen of 200 meters slow.
+  return useQuery({
+    queryKey: [...GATHERED_KEY, names],
+    queryFn: () => Promise.all(names.map(read)),
+    networkMode: 'always',
+    staleTime: Infinity,
+    structuralSharing: false,
+  }).data;
 }

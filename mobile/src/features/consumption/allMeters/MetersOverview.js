@@ -77,5 +77,5 @@ export function MetersOverview({ meters }) {
       </EmptyState>
     );
   }
-  return details.includes(undefined) ? <Loading /> : <Lists meters={meters} details={details} />;
+  return details ? <Lists meters={meters} details={details} /> : <Loading />;
 }

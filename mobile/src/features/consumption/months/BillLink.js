@@ -14,7 +14,7 @@ function useBillsAt({ code, role }) {
     () => (meters ?? []).filter((each) => each.code === code && each.role === role),
     [meters, code, role],
   );
-  return useMeterDetails(contracts).flatMap((detail) => detail?.bills ?? []);
+  return (useMeterDetails(contracts) ?? []).flatMap((detail) => detail?.bills ?? []);
 }
 
 export function BillLink({ meter, month }) {
