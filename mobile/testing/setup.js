@@ -19,6 +19,8 @@ jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-file-system', () => require('./phone').fileSystem);
 jest.mock('expo-linking', () => require('./phone').linking);
 jest.mock('expo-localization', () => require('./phone').localization);
+// Start-up's late work must not land in the middle of a test.
+jest.mock('../src/app/settling', () => ({ SETTLE_MS: 0 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-notifications', () => require('./notifications').notifications);
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);

@@ -16,9 +16,7 @@ import { currentStage, storedProfiles } from '../shared/profiles/store';
 import { inTurn } from '../shared/profiles/turns';
 import { openLink, parseLink } from './links';
 import { fetchScreens } from './loadScreen';
-
-/** Work that nobody is waiting for lets the first screen paint and take its first taps. */
-const SETTLE_MS = 300;
+import { SETTLE_MS } from './settling';
 
 holdSplash();
 
@@ -46,6 +44,8 @@ function catchUp() {
 export function startApp() {
   watchPresence();
   const opening = openFirstScreen();
+  // At once, since any later it could take a file that a form has just picked.
+  opening.then(discardAllPicked).catch(() => {});
   const stops = [
     startNotifications(),
     focusManager.subscribe(catchUp),
@@ -58,7 +58,7 @@ export function startApp() {
   const settling = setTimeout(async () => {
     await opening;
     catchUp();
-    await Promise.allSettled([fetchScreens(), inTurn(dropStrayEntries), discardAllPicked()]);
+    await Promise.allSettled([fetchScreens(), inTurn(dropStrayEntries)]);
   }, SETTLE_MS);
 
   return () => {
