@@ -42,8 +42,7 @@ const grantedContracts = (db) =>
     .innerJoin('meteringPoints', 'meteringPoints.id', 'contracts.meteringPointId')
     .innerJoin('customers', 'customers.id', 'contracts.customerId')
     .selectAll('contracts')
-    .select(['role', 'linkId', 'code', 'kind', 'registers', 'address', 'fullName as holderName'])
-    .select('customers.email as customerEmail');
+    .select(['role', 'linkId', 'code', 'kind', 'registers', 'address', 'fullName as holderName']);
 
 /** Drops what a guest may no longer see, and a guest's view of a contract that they hold. */
 function inForce(rows, today) {

@@ -1,5 +1,6 @@
 import { addressChangeSchema } from '#rules/schemas/requests.js';
 import { validated } from '../http/validation.js';
+import { linkedCustomers } from '../linking/customers.js';
 import { Refusal } from '../refusal.js';
 
 const MAX_OPEN = 5;
@@ -17,17 +18,14 @@ const tooManyOpen = () =>
   });
 
 /** The customer whose address a user may change: one they are proven to be, or the first linked. */
-export async function residentOf({ db }, user) {
-  const customers = await db
-    .selectFrom('links')
-    .innerJoin('customers', 'customers.id', 'links.customerId')
-    .select(['customers.id', 'provenUserId'])
-    .select(({ fn }) => fn.coalesce('changedAddress', 'residentialAddress').as('address'))
-    .where('links.userId', '=', user.id)
-    .orderBy('links.createdAt')
-    .orderBy('customers.number')
-    .execute();
-  return customers.find(({ provenUserId }) => provenUserId === user.id) ?? customers[0];
+async function residentOf(ctx, user) {
+  const customers = await linkedCustomers(ctx, user);
+  return customers.find(({ isProven }) => isProven) ?? customers[0];
+}
+
+export async function showResidence(ctx, user) {
+  const resident = await residentOf(ctx, user);
+  return { currentAddress: resident?.address ?? null, needsLinkCode: resident?.isProven === false };
 }
 
 export const addressChange = {
@@ -40,7 +38,8 @@ export const addressChange = {
     return { customerId: customer.id, contractId: null, payload };
   },
 
-  refuseBeside(open) {
-    if (open.length >= MAX_OPEN) throw tooManyOpen();
+  // Someone else's requests about this customer are not the user's to know of, or to wait for.
+  refuseBeside(open, user) {
+    if (open.filter(({ userId }) => userId === user.id).length >= MAX_OPEN) throw tooManyOpen();
   },
 };

@@ -36,6 +36,7 @@ test('an address change is listed with the current address, to its sender alone'
   assert.deepEqual(await list(), {
     requests: [body.request],
     currentAddress: 'Ilica 10, 10000 Zagreb',
+    needsLinkCode: false,
   });
   assert.deepEqual((await sender(await api.household()).list()).requests, []);
 });
@@ -55,7 +56,11 @@ test("a guest without a meter is asked to link one, and never sees the holder's 
   const meterId = ana.meters[0].id;
   const guest = sender(await api.household({ meters: [], follows: [meterId] }), meterId);
 
-  assert.deepEqual(await guest.list(), { requests: [], currentAddress: null });
+  assert.deepEqual(await guest.list(), {
+    requests: [],
+    currentAddress: null,
+    needsLinkCode: false,
+  });
   assert.equal((await guest.move()).body.code, 'link_first');
   assert.equal((await guest.transfer()).body.code, 'guest_read_only');
 });

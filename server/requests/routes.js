@@ -2,7 +2,7 @@ import { boolean, mixed, object, string } from 'yup';
 import { DOCUMENTS } from '#rules/attachments.js';
 import { REQUIRED } from '#rules/schemas/check.js';
 import { acceptUploads } from '../files/uploads.js';
-import { residentOf } from './addressChange.js';
+import { showResidence } from './addressChange.js';
 import { requestsOf } from './list.js';
 import { REQUEST_TYPES, submitRequest } from './submit.js';
 
@@ -33,11 +33,11 @@ export async function routes(api, ctx) {
     '/requests',
     { schema: { summary: "The user's requests, newest first, and their residential address" } },
     async ({ user }) => {
-      const [requests, resident] = await Promise.all([
+      const [requests, residence] = await Promise.all([
         requestsOf(ctx, user),
-        residentOf(ctx, user),
+        showResidence(ctx, user),
       ]);
-      return { requests, currentAddress: resident?.address ?? null };
+      return { requests, ...residence };
     },
   );
 

@@ -16,7 +16,7 @@ export const REQUEST_TYPES = { addressChange, ownershipTransfer };
 const openAlike = ({ db }, { customerId, contractId }) =>
   db
     .selectFrom('requests')
-    .select('id')
+    .select('userId')
     .where('customerId', '=', customerId)
     .where('contractId', contractId ? '=' : 'is', contractId)
     .where('closedAt', 'is', null)
@@ -49,7 +49,7 @@ export async function submitRequest(ctx, user, input, uploads) {
   return write(ctx, async (ctx) => {
     await lock(ctx, `requests ${request.customerId}`);
     if (!(await saved(ctx))) {
-      refuseBeside(await openAlike(ctx, request));
+      refuseBeside(await openAlike(ctx, request), user);
       const row = { ...request, type: input.type, userId: user.id, submissionKey };
       await insertRequest(ctx, row, files);
     }

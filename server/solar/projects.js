@@ -1,11 +1,16 @@
 import { SOLAR_MILESTONES } from '#rules/solar.js';
 import { loadFile } from '../files/store.js';
+import { linkedCustomers } from '../linking/customers.js';
 
-const linksOf = (db, user) => db.selectFrom('links').where('userId', '=', user.id);
-
-/** A project is the customer's, so it is shown to whoever has linked a meter of theirs. */
+/** A project is the customer's, so a link to a meter is not enough to see it. */
 const projectsOf = (db, user) =>
-  db.selectFrom('solarProjects').where('customerId', 'in', linksOf(db, user).select('customerId'));
+  db
+    .selectFrom('solarProjects')
+    .where(
+      'customerId',
+      'in',
+      db.selectFrom('customers').select('id').where('provenUserId', '=', user.id),
+    );
 
 const documentsOf = (db, user) =>
   db
@@ -14,9 +19,10 @@ const documentsOf = (db, user) =>
     .where('projectId', 'in', projectsOf(db, user).select('id'));
 
 /** There are several projects only when one person has several customer numbers. */
-export async function solarOf({ db }, user) {
-  const [link, projects, milestones, documents] = await Promise.all([
-    linksOf(db, user).select('id').limit(1).executeTakeFirst(),
+export async function solarOf(ctx, user) {
+  const { db } = ctx;
+  const [customers, projects, milestones, documents] = await Promise.all([
+    linkedCustomers(ctx, user),
     projectsOf(db, user).select(['id', 'notes']).orderBy('id').execute(),
     db
       .selectFrom('solarMilestones')
@@ -40,7 +46,12 @@ export async function solarOf({ db }, user) {
       .filter(({ projectId }) => projectId === project.id)
       .map(({ projectId, ...document }) => document),
   });
-  return { isLinked: Boolean(link), projects: projects.map(show) };
+  return {
+    isLinked: customers.length > 0,
+    // Said whether or not there is a project, since that too is the customer's to know.
+    needsLinkCode: customers.some(({ isProven }) => !isProven),
+    projects: projects.map(show),
+  };
 }
 
 export async function loadSolarDocument(ctx, user, id) {

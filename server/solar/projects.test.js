@@ -25,9 +25,14 @@ test('a project shows all six milestones in order, its notes and its documents',
   assert.deepEqual((await ana.get(`/solar/documents/${documents[0].id}`)).bytes, bytes);
 
   const guest = await household({ meters: [], follows: [ana.meters[0].id] });
-  assert.deepEqual((await guest.get('/solar')).body, { isLinked: false, projects: [] });
+  assert.deepEqual((await guest.get('/solar')).body, {
+    isLinked: false,
+    needsLinkCode: false,
+    projects: [],
+  });
   assert.deepEqual((await (await household()).get('/solar')).body, {
     isLinked: true,
+    needsLinkCode: false,
     projects: [],
   });
 });

@@ -1,5 +1,7 @@
 import { startApi } from './api.js';
 
+export const RESIDENCE = 'Lučka 7, 51000 Rijeka';
+
 const METERS = [{ code: '0100123456' }, { kind: 'gas', code: '20345678' }];
 
 /**
@@ -11,6 +13,7 @@ export async function startLinking(t, { emailOnFile, meters = METERS }) {
   const known = await api.household({
     registered: false,
     emailOnFile,
+    residentialAddress: RESIDENCE,
     customerNumber: '00123456',
     meters: meters.map((meter) => ({ months: 3, ...meter })),
   });
