@@ -1,3 +1,5 @@
+import { plainLowerCase } from './letters.js';
+
 // The most used first, since the first that fits is suggested.
 const PROVIDERS = [
   'gmail.com',
@@ -62,13 +64,8 @@ export function maskEmail(email) {
 /** A second address for the same mailbox, tagged with a first name, that is not among `taken`. */
 export function plusAddress(email, fullName, taken) {
   const [name, domain] = split(email);
-  const tag = fullName
-    .trim()
-    .split(/\s/)[0]
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/đ/g, 'd')
-    .replace(/[^a-z\d]/g, '');
+  const [firstName] = fullName.trim().split(/\s/);
+  const tag = plainLowerCase(firstName).replace(/[^a-z\d]/g, '');
   for (let count = 1; ; count += 1) {
     const suffix = count === 1 ? tag : `${tag}${count}`;
     const address = `${name.split('+')[0]}+${suffix}@${domain}`;

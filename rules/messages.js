@@ -1,5 +1,5 @@
 /** The toggle in Settings that stops each kind of message. The supplier's notices have none. */
-export const TOGGLE_OF_KIND = { invoice: 'newInvoice', reminder: 'reminders', offer: 'offers' };
+const TOGGLE_OF_KIND = { invoice: 'newInvoice', reminder: 'reminders', offer: 'offers' };
 
 export const TOGGLES = Object.values(TOGGLE_OF_KIND);
 

@@ -1,3 +1,5 @@
+import { plainLowerCase } from './letters.js';
+
 export const PASSWORD_LENGTH = { min: 12, max: 128 };
 
 /** So that a password typed on another keyboard, with č as c and a mark, is the same one. */
@@ -9,13 +11,7 @@ export const passwordLength = (password) => [...normalizePassword(password)].len
 const PUNCTUATION = /[\s!-/:-@[-`{-~\u2010-\u201f]+/;
 const SHORTEST_PART = 3;
 
-const wordsOf = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/đ/g, 'd')
-    .split(PUNCTUATION);
+const wordsOf = (text) => plainLowerCase(text).split(PUNCTUATION);
 
 /**
  * Whether half or more of a password is the person's own name, e-mail or OIB. A year or other run

@@ -6,7 +6,7 @@ export const REMINDER_HOUR = 9;
 export const REMIND_DAYS_BEFORE_DUE = 5;
 
 // iOS keeps 64 scheduled notifications, so a phone gets one a day, for this many days.
-export const DAYS_PLANNED = 60;
+const DAYS_PLANNED = 60;
 
 /** When a day's reminder comes: by the phone's own clock, whatever its offset is on that day. */
 export function reminderTime(day) {

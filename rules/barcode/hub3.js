@@ -18,7 +18,7 @@ const field = (text, maxLength) =>
     .trim();
 
 /** The text of a HUB-3A payment barcode. `payer` and `payee` are `{ name, street, place }`. */
-export function hub3Payload(payment) {
+function hub3Payload(payment) {
   const { amountCents, payer, payee, iban, model, reference, purpose, description } = payment;
   if (!/^[1-9]\d{0,14}$/.test(amountCents)) {
     throw new RangeError(`${amountCents} is not an amount in cents that can be paid`);

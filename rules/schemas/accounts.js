@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import { isPersonalPassword, PASSWORD_LENGTH, passwordLength } from '../passwords.js';
-import { INVALID, REQUIRED } from './check.js';
-import { cleaned, email, line, oib } from './fields.js';
+import { REQUIRED } from './check.js';
+import { cleaned, digits, email, line, oib, uuid } from './fields.js';
 
 export const CODE_LENGTH = 6;
 
@@ -39,20 +39,6 @@ const newPassword = () =>
     const message = value && passwordProblem(value, parent);
     return message ? createError({ message }) : true;
   });
-
-/** A code of so many digits, however it was spaced. */
-export const digits = (count) =>
-  cleaned((value) => value.replace(/[\s-]/g, ''))
-    .required(REQUIRED)
-    .matches(new RegExp(`^\\d{${count}}$`), {
-      message: { en: `Enter all ${count} digits`, hr: `Upišite svih ${count} znamenki` },
-      excludeEmptyString: true,
-    });
-
-export const uuid = () =>
-  string()
-    .required(REQUIRED)
-    .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, { message: INVALID });
 
 /** What the list of devices calls a session. An odd name is no reason to refuse signing in. */
 const device = () => cleaned((value) => value.trim().slice(0, 80)).nullable();

@@ -1,6 +1,6 @@
 import { string } from 'yup';
 import { normalizeOib, oibFault } from '../oib.js';
-import { REQUIRED } from './check.js';
+import { INVALID, REQUIRED } from './check.js';
 
 export const tooLong = (max) => ({
   en: `Use at most ${max} characters`,
@@ -48,3 +48,18 @@ export const oib = () =>
       const fault = value && oibFault(value);
       return fault ? createError({ message: OIB_PROBLEMS[fault] }) : true;
     });
+
+/** A code of so many digits, however it was spaced. */
+export const digits = (count) =>
+  cleaned((value) => value.replace(/[\s-]/g, ''))
+    .required(REQUIRED)
+    .matches(new RegExp(`^\\d{${count}}$`), {
+      message: { en: `Enter all ${count} digits`, hr: `Upišite svih ${count} znamenki` },
+      excludeEmptyString: true,
+    });
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+export const isUuid = (text) => UUID.test(text);
+
+export const uuid = () => string().required(REQUIRED).matches(UUID, { message: INVALID });

@@ -1,7 +1,6 @@
 import { array, object } from 'yup';
-import { digits, uuid } from './accounts.js';
 import { REQUIRED } from './check.js';
-import { line } from './fields.js';
+import { digits, line, uuid } from './fields.js';
 
 export const LINK_CODE_LENGTH = 12;
 

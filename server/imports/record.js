@@ -1,4 +1,4 @@
-import { recordAction } from '../office/audit.js';
+import { recordAction } from '../audit.js';
 
 export const describeCounts = (counts) =>
   Object.entries(counts).map(

@@ -1,7 +1,7 @@
 import cliProgress from 'cli-progress';
+import { commandActor } from '../audit.js';
 import { readConfig } from '../config.js';
 import { withContext } from '../context.js';
-import { commandActor } from '../office/audit.js';
 import { importFiles } from './importFiles.js';
 import { quoted } from './problems.js';
 import { describeCounts, recordedAs } from './record.js';

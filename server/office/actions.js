@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { recordAction } from '../audit.js';
 import { write } from '../db/write.js';
 import { validated } from '../http/validation.js';
 import { customerActions } from './actions/customers.js';
@@ -9,7 +10,6 @@ import { recordActions } from './actions/records.js';
 import { requestActions } from './actions/requests.js';
 import { solarActions } from './actions/solar.js';
 import { tokenActions } from './actions/tokens.js';
-import { recordAction } from './audit.js';
 
 /**
  * Everything that the back office can do. The commands and the HTTP API are both made from this.

@@ -1,8 +1,7 @@
 import { string } from 'yup';
 import { isDay } from '#rules/calendar.js';
 import { REQUIRED } from '#rules/schemas/check.js';
-import { cleaned, line, tooLong } from '#rules/schemas/fields.js';
-import { isUuid } from '../http/validation.js';
+import { cleaned, isUuid, line, tooLong } from '#rules/schemas/fields.js';
 
 // The kinds of input that actions share. A field's label is its help text.
 

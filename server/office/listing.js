@@ -1,7 +1,7 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
 import { number } from 'yup';
 import { addDays, zagrebInstant } from '#rules/calendar.js';
-import { isUuid } from '../http/validation.js';
+import { isUuid } from '#rules/schemas/fields.js';
 import { csvFile } from './csv.js';
 import { day, matching } from './fields.js';
 

@@ -3,11 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Command } from 'commander';
+import { commandActor } from '../audit.js';
 import { readConfig } from '../config.js';
 import { withContext } from '../context.js';
 import { groupBy } from '../groupBy.js';
 import { ACTIONS, perform } from './actions.js';
-import { commandActor } from './audit.js';
 
 const flagOf = (name) => `--${name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`;
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { MAX_WHOLE_DIGITS } from '#rules/meterValue.js';
 import { toThousandths } from '#rules/quantity.js';
 import { Fault } from '../problems.js';
 import { identifier, optional } from '../read/cells.js';
@@ -8,8 +9,6 @@ import { applyChanges, countChanges, findChanges } from '../stage/changes.js';
 import { check } from '../stage/checks.js';
 import { newId } from '../stage/newId.js';
 import { notForGas, UNKNOWN_CONTRACT, withContracts } from '../stage/references.js';
-
-const MAX_DIGITS = 7;
 
 const TARGET = {
   table: 'readings',
@@ -37,8 +36,8 @@ export const readings = {
     const { day, instant } = row.readAt;
     if (day > inAYear) throw new Fault('This is over a year ahead', { column: 'readAt' });
     for (const column of ['valueHigh', 'valueLow']) {
-      if (row[column] >= toThousandths(10 ** MAX_DIGITS)) {
-        throw new Fault(`A meter shows at most ${MAX_DIGITS} digits`, { column });
+      if (row[column] >= toThousandths(10 ** MAX_WHOLE_DIGITS)) {
+        throw new Fault(`A meter shows at most ${MAX_WHOLE_DIGITS} digits`, { column });
       }
     }
     Object.assign(row, { readAt: instant, id: newId(), day });

@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
+import { plainLowerCase } from '#rules/letters.js';
 import { normalizeOib, oibFault } from '#rules/oib.js';
 import { isCroatianIban } from '#rules/payment.js';
 import { isEmail, normalizeEmail } from '#rules/schemas/fields.js';
@@ -45,11 +46,7 @@ export const identifier = { type: 'text', read: readIdentifier };
 
 const squeezed = (cell) => readIdentifier(cell).replaceAll(' ', '').toUpperCase();
 
-const wordKey = (word) =>
-  word
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\d]/gu, '');
+const wordKey = (word) => plainLowerCase(word).replace(/[^\p{L}\d]/gu, '');
 
 /** One of the keys of `synonyms`, written in any case or as one of that key's other names. */
 export function oneOf(synonyms) {

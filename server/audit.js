@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
-import { write } from '../db/write.js';
+import { write } from './db/write.js';
 
 /** Whoever runs a command, by their account on this machine. */
 export function commandActor() {
