@@ -23,16 +23,18 @@ test('a message reaches one customer, or everyone until it is withdrawn', async 
   assert.deepEqual([await inboxOf(ana), await inboxOf(ivo)], [[toAna], []]);
 });
 
-test('a message that names nobody, or a customer without the app, is refused', async (t) => {
+test('a message that names nobody, or a customer with no proven profile, is refused', async (t) => {
   const { office, household } = await startOffice(t);
   const [ana, ivo] = [await household(), await household({ registered: false })];
+  const tenant = await household({ emailOnFile: null });
   const codeFor = async (to) => (await office.post('/messages', { ...NOTICE, to })).body.code;
 
   assert.deepEqual(
     [await codeFor(undefined), await codeFor('404'), await codeFor(ivo.customer.number)],
     ['invalid', 'not_found', 'not_linked'],
   );
-  assert.deepEqual(await inboxOf(ana), []);
+  assert.equal(await codeFor(tenant.customer.number), 'not_linked');
+  assert.deepEqual([await inboxOf(ana), await inboxOf(tenant)], [[], []]);
 });
 
 test('milestones, notes and documents reach the solar project', async (t) => {

@@ -13,14 +13,3 @@ export async function findCustomer({ db }, number) {
     hr: `Nijedan kupac nema šifru ${number}`,
   });
 }
-
-/** The ids of the users who have linked a meter of this customer's. */
-export async function usersOf({ db }, customerId) {
-  const links = await db
-    .selectFrom('links')
-    .select('userId')
-    .distinct()
-    .where('customerId', '=', customerId)
-    .execute();
-  return links.map(({ userId }) => userId);
-}

@@ -4,17 +4,18 @@ import { sendMessages } from '../../messages/send.js';
 import { notFound, Refusal } from '../../refusal.js';
 import { choice, id, paragraphs } from '../fields.js';
 import { listing } from '../listing.js';
-import { findCustomer, usersOf } from '../lookup.js';
+import { findCustomer } from '../lookup.js';
 
 // Asked for by name, so that a forgotten customer number never writes to everyone.
 const EVERYONE = 'all';
 
-async function usersToTell(ctx, number) {
-  const userIds = await usersOf(ctx, (await findCustomer(ctx, number)).id);
-  if (userIds.length > 0) return userIds;
+/** Someone who has only typed the numbers from a bill may be a tenant, and is not written to. */
+async function provenUserOf(ctx, number) {
+  const { provenUserId } = await findCustomer(ctx, number);
+  if (provenUserId) return provenUserId;
   throw new Refusal(409, 'not_linked', {
-    en: 'This customer has not linked a meter in the app, so nobody would get the message',
-    hr: 'Ovaj kupac nije povezao mjerno mjesto u aplikaciji pa poruku nitko ne bi primio',
+    en: 'No profile has proven to be this customer, so nobody would get the message. Give them a link code.',
+    hr: 'Nijedan profil nije dokazao da pripada ovom kupcu pa poruku nitko ne bi primio. Izdajte kupcu kod za povezivanje.',
   });
 }
 
@@ -24,9 +25,8 @@ async function send(ctx, { to, kind, title, body, titleEn, bodyEn }) {
     title: { hr: title, en: titleEn || title },
     body: { hr: body, en: bodyEn || body },
   };
-  const userIds = to === EVERYONE ? [null] : await usersToTell(ctx, to);
-  const messages = userIds.map((userId) => ({ ...message, userId }));
-  await sendMessages(ctx, messages);
+  const userId = to === EVERYONE ? null : await provenUserOf(ctx, to);
+  await sendMessages(ctx, [{ ...message, userId }]);
   return { to, state: 'sent' };
 }
 
