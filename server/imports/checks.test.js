@@ -73,6 +73,20 @@ test('a bad row is reported with its line, column and reason', async (t) => {
     await refuses(customer, [3, 'email', /same customer number/]);
   });
 
+  await t.test('when its identifier has lost the zeros of a stored one', async () => {
+    const identifiers = {
+      contracts: 'contract_number',
+      bills: 'bill_number',
+      payments: 'payment_id',
+    };
+    for (const [kind, column] of Object.entries(identifiers)) {
+      const named = (identifier) => ({ [kind]: edited(kind, { [column]: identifier }) });
+      await load(named('0042'));
+      await refuses(named('42'), [2, column, /"42" is stored as "0042".*leading zeros/]);
+      assert.deepEqual(await load(named('420')), { [kind]: counted(1, 0, 0) });
+    }
+  });
+
   await t.test('but a row that only repeats another counts once', async () => {
     const counts = await load({ readings: [SAMPLES.readings, SAMPLES.readings] });
     assert.deepEqual(counts, { readings: counted(0, 0, 3) });

@@ -8,7 +8,7 @@ import { iban, identifier, optional, paymentModel, paymentReference } from '../r
 import { day } from '../read/dates.js';
 import { money } from '../read/numbers.js';
 import { applyChanges, countChanges, findChanges, isNew } from '../stage/changes.js';
-import { check } from '../stage/checks.js';
+import { check, checkZeros } from '../stage/checks.js';
 import { newId } from '../stage/newId.js';
 import { UNKNOWN_CONTRACT, withContracts } from '../stage/references.js';
 import { differs, inPages } from '../stage/tables.js';
@@ -84,6 +84,7 @@ export const bills = {
       .select(['billNumber as number', 'staged.id', 'named.id as contractId', ...AS_IN_FILE])
       .select(['amount as amountCents', 'place', 'pdf', 'pdfPath', 'pdfFileId']);
     await findChanges(ctx, TARGET, wanted);
+    await checkZeros(ctx, TARGET, { column: 'billNumber', alike: ['contractId', 'issuedAt'] });
     return countChanges(ctx, TARGET);
   },
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { findChanges, insertNew, updateChanged } from '../stage/changes.js';
+import { checkZeros } from '../stage/checks.js';
 
 const keptIfMissing = (column) =>
   sql`nullif(coalesce(${sql.ref(`wanted.${column}`)}, ${sql.ref(`stored.${column}`)}), '')`;
@@ -34,7 +35,7 @@ const CONTRACTS = {
     endDate: keptIfMissing('endDate'),
     delivery: sql`coalesce(wanted.delivery, stored.delivery, 'post')`,
   },
-  noted: ['kind'],
+  noted: ['place', 'kind'],
 };
 
 /** Each customer once, with whatever any of their rows fills in. */
@@ -84,7 +85,7 @@ const wantedContracts = (db, staged) =>
   withChangedOwners(db, staged)
     .leftJoin('customers', 'customers.numberKey', 'staged.numberKey')
     .leftJoin('meteringPoints', 'meteringPoints.code', 'staged.meterCode')
-    .select(['contractNumber as number', 'staged.id', 'staged.kind', ...CONTRACTS.updated])
+    .select(['contractNumber as number', 'staged.id', 'staged.kind', 'place', ...CONTRACTS.updated])
     .select(db.fn.coalesce('customers.id', 'changedCustomers.id').as('customerId'))
     .select(db.fn.coalesce('meteringPoints.id', 'changedPoints.id').as('meteringPointId'));
 
@@ -94,6 +95,7 @@ export async function planContracts(ctx, staged) {
   await findChanges(ctx, CUSTOMERS, wantedCustomers(db, staged));
   await findChanges(ctx, POINTS, wantedPoints(db, staged));
   await findChanges(ctx, CONTRACTS, wantedContracts(db, staged));
+  await checkZeros(ctx, CONTRACTS, { column: 'contractNumber', alike: ['customerId'] });
 
   const anyChange = db.fn.coalesce(
     'changedContracts.id',

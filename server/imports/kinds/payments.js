@@ -3,7 +3,7 @@ import { identifier } from '../read/cells.js';
 import { day } from '../read/dates.js';
 import { money } from '../read/numbers.js';
 import { applyChanges, countChanges, findChanges } from '../stage/changes.js';
-import { check } from '../stage/checks.js';
+import { check, checkZeros } from '../stage/checks.js';
 import { UNKNOWN_BILL, withBills } from '../stage/references.js';
 
 const TARGET = {
@@ -11,7 +11,7 @@ const TARGET = {
   changes: 'changedPayments',
   key: ['id'],
   updated: ['billId', 'amountCents', 'paidAt'],
-  noted: ['stored.billId as formerBillId'],
+  noted: ['place', 'stored.billId as formerBillId'],
 };
 
 /** Adds up again each bill that gained or lost a payment, or had one corrected. */
@@ -45,8 +45,10 @@ export const payments = {
       'named.id as billId',
       'amount as amountCents',
       'paidAt',
+      'place',
     ]);
     await findChanges(ctx, TARGET, wanted);
+    await checkZeros(ctx, TARGET, { column: 'paymentId', alike: ['billId'] });
     return countChanges(ctx, TARGET);
   },
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MAX_PROBLEMS } from '../limits.js';
-import { headerOf } from '../problems.js';
+import { headerOf, quoted } from '../problems.js';
+import { isNew } from './changes.js';
 import { countRows, differs, keep, sameKey } from './tables.js';
 
 /**
@@ -62,4 +63,22 @@ export async function dropRepeats(ctx, { staged, key, columns, subject }) {
     .select('staged.place')
     .whereRef('staged.place', '>', 'repeated.first');
   await ctx.db.deleteFrom(staged).where('place', 'in', later).execute();
+}
+
+/**
+ * Reports new rows of a target whose identifier is a stored row's but for leading zeros. A file
+ * that went through a spreadsheet has lost them, and would add every such row a second time.
+ * Only rows that agree on the columns `alike` are compared, which an index has to find.
+ */
+export function checkZeros(ctx, { table, changes, key: [key] }, { column, alike }) {
+  const bare = (row) => sql`ltrim(${sql.ref(`${row}.${key}`)}, '0')`;
+  const pairs = ctx.db
+    .selectFrom(`${changes} as staged`)
+    .innerJoin(`${table} as stored`, sameKey('stored', 'staged', alike))
+    .select([`staged.${key} as given`, `stored.${key} as known`])
+    .where(isNew);
+  const reason = ({ given, known }) =>
+    `${quoted(given)} is stored as ${quoted(known)}, and would be added a second time. ` +
+    'A spreadsheet drops leading zeros unless the column is formatted as text.';
+  return check(ctx, pairs, [{ column, when: sql`${bare('staged')} = ${bare('stored')}`, reason }]);
 }
