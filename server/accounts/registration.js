@@ -1,7 +1,7 @@
 import { isUniqueViolation, write } from '../db/write.js';
 import { claimInvitations } from '../guests/claim.js';
 import { checkLimit } from '../limits/tally.js';
-import { contractsOf } from '../meters/access.js';
+import { plainContracts } from '../meters/access.js';
 import { Refusal } from '../refusal.js';
 import { startAttempt } from './attempts.js';
 import { checkCode, useAttempt } from './codes.js';
@@ -35,7 +35,7 @@ export async function verify(ctx, { device, ...entered }) {
     const { email, language, details } = attempt;
     const user = await createUser(ctx, { ...details, email, language }).catch(refuseTakenAddress);
     await claimInvitations(ctx, user);
-    const followed = await contractsOf(ctx, user.id);
+    const followed = await plainContracts.all(ctx, user);
     return { ...(await startSession(ctx, user, device)), isGuest: followed.length > 0 };
   });
 }

@@ -1,42 +1,65 @@
+import { sql } from 'kysely';
 import { billStatus } from '#rules/bills.js';
-import { jsonList } from '../db/json.js';
+import { packRows, unpackRows } from '../db/packed.js';
 import { param, prepared } from '../db/prepared.js';
-import { authorize } from '../meters/access.js';
-import { contractDetail } from '../meters/detail.js';
-import { billsOfContract, NEWEST_FIRST } from './summaries.js';
+import { authorize, contractFinder } from '../meters/access.js';
+import { billsNewestFirst } from './summaries.js';
 
 const RECENT_BILLS = 36;
 
 const FIELDS = [
-  ...['id', 'number', 'periodFrom', 'periodTo', 'issuedAt', 'dueDate'],
-  ...['amountCents', 'paidCents', 'iban', 'model', 'reference'],
+  ...['number', 'periodFrom', 'periodTo', 'issuedAt', 'dueDate'],
+  ...['paidCents', 'iban', 'model', 'reference', 'paidAt'],
+  ['id', sql.ref('bills.id')],
+  ['amountCents', sql.ref('bills.amountCents')],
+  ['paymentCents', sql.ref('payments.amountCents')],
 ];
 
-const withBills = contractDetail((ctx) => {
-  const ofBill = ctx.db.selectFrom('payments').whereRef('billId', '=', 'bills.id');
-  const payments = jsonList(ctx, ofBill, ['amountCents', 'paidAt'], ['paidAt', 'id']);
-  const fields = [...FIELDS, ['payments', payments]];
-  return [jsonList(ctx, billsOfContract(ctx), fields, NEWEST_FIRST).as('bills')];
-});
-
-const showBills = ({ id, bills }, today) =>
-  JSON.parse(bills).map((bill) =>
-    Object.assign(bill, { meterId: id, status: billStatus(bill, today) }),
-  );
-
-/** For each contract id, its bills with their payments, newest first. */
-export async function billsOf(ctx, contractIds) {
-  const today = ctx.clock.today();
-  const contracts = contractIds.map((id) => ({ id }));
-  const detailed = await withBills.addTo(ctx, contracts);
-  return new Map(detailed.map((contract) => [contract.id, showBills(contract, today)]));
+/** A row for each payment, and one for a bill that has none. */
+export function billColumns(ctx) {
+  const rows = billsNewestFirst(ctx)
+    .leftJoin('payments', 'payments.billId', 'bills.id')
+    .orderBy('paidAt')
+    .orderBy('payments.id');
+  return [packRows(ctx, rows, FIELDS).as('bills')];
 }
 
-export const viewBills = async (ctx, user, contractId) =>
-  showBills(await authorize(ctx, user, contractId, 'view', withBills.find), ctx.clock.today());
+const showBill = (row, meterId, today) => ({
+  id: row.id,
+  meterId,
+  number: row.number,
+  periodFrom: row.periodFrom,
+  periodTo: row.periodTo,
+  issuedAt: row.issuedAt,
+  dueDate: row.dueDate,
+  amountCents: row.amountCents,
+  paidCents: row.paidCents,
+  status: billStatus(row, today),
+  iban: row.iban,
+  model: row.model,
+  reference: row.reference,
+  payments: [],
+});
 
-/** What a phone keeps of one contract's bills: the newest ones, and every open one. */
-export function recentBills(bills = []) {
+/** The bills of a contract with `billColumns`, newest first. */
+function showBills(contract, today) {
+  const bills = [];
+  for (const row of unpackRows(contract.bills)) {
+    if (row.id !== bills.at(-1)?.id) bills.push(showBill(row, contract.id, today));
+    const { paymentCents: amountCents, paidAt } = row;
+    if (paidAt) bills.at(-1).payments.push({ amountCents, paidAt });
+  }
+  return bills;
+}
+
+const withBills = contractFinder(billColumns);
+
+export const viewBills = async (ctx, user, contractId) =>
+  showBills(await authorize(ctx, user, contractId, 'view', withBills), ctx.clock.today());
+
+/** What a phone keeps of a contract's bills: the newest ones, and every open one. */
+export function recentBills(contract, today) {
+  const bills = showBills(contract, today);
   const kept = bills.filter((bill, index) => index < RECENT_BILLS || bill.status !== 'paid');
   return { bills: kept, hasOlderBills: kept.length < bills.length };
 }

@@ -1,32 +1,27 @@
 import { sql } from 'kysely';
 import { billStatus } from '#rules/bills.js';
-import { jsonList, jsonObject } from '../db/json.js';
-import { contractDetail } from '../meters/detail.js';
-
-export const NEWEST_FIRST = ['issuedAt', 'number'].map((column) => sql`${sql.ref(column)} desc`);
+import { packRows, unpackRows } from '../db/packed.js';
 
 export const isOpen = (eb) => eb('paidCents', '<', eb.ref('amountCents'));
 
-/** A subquery, for a query on `contracts`. */
-export const billsOfContract = ({ db }) =>
+const billsOfContract = ({ db }) =>
   db.selectFrom('bills').whereRef('contractId', '=', 'contracts.id');
+
+/** A subquery, for a query on `contracts`. */
+export const billsNewestFirst = (ctx) =>
+  billsOfContract(ctx).orderBy('issuedAt', 'desc').orderBy('bills.number', 'desc');
 
 const FIELDS = ['id', 'amountCents', 'paidCents', 'dueDate'];
 
-export const withBillSummary = contractDetail((ctx) => {
-  const last = billsOfContract(ctx)
-    .select(jsonObject(ctx, FIELDS).as('bill'))
-    .orderBy(sql.join(NEWEST_FIRST))
-    .limit(sql.lit(1));
-  const open = jsonList(ctx, billsOfContract(ctx).where(isOpen), FIELDS, ['dueDate', 'id']);
-  return [last.as('lastBill'), open.as('openBills')];
-});
+export function billSummaryColumns(ctx) {
+  const last = billsNewestFirst(ctx).limit(sql.lit(1));
+  const open = billsOfContract(ctx).where(isOpen).orderBy('dueDate').orderBy('id');
+  return [packRows(ctx, last, FIELDS).as('lastBill'), packRows(ctx, open, FIELDS).as('openBills')];
+}
 
-/** All that Home and reminders need of the bills of a contract from `withBillSummary`. */
+/** All that Home and reminders need of the bills of a contract with `billSummaryColumns`. */
 export function showBillSummary({ lastBill, openBills }, today) {
-  const show = (bill) => Object.assign(bill, { status: billStatus(bill, today) });
-  return {
-    lastBill: lastBill && show(JSON.parse(lastBill)),
-    openBills: JSON.parse(openBills).map(show),
-  };
+  const show = (bills) =>
+    unpackRows(bills).map((bill) => Object.assign(bill, { status: billStatus(bill, today) }));
+  return { lastBill: show(lastBill)[0] ?? null, openBills: show(openBills) };
 }

@@ -2,25 +2,19 @@ import { sql } from 'kysely';
 import { addMonths } from '#rules/calendar.js';
 import { UNIT_OF_KIND } from '#rules/meters.js';
 import { fromThousandths } from '#rules/quantity.js';
-import { jsonList } from '../db/json.js';
-import { authorize } from '../meters/access.js';
-import { contractDetail } from '../meters/detail.js';
+import { packRows, unpackRows } from '../db/packed.js';
+import { authorize, contractFinder, historyUpToContract } from '../meters/access.js';
 
 const MONTHS = 60;
 const QUANTITIES = ['quantity', 'high', 'low', 'exported'];
 const FIGURES = [...QUANTITIES, 'costCents'];
 const BEST_FIRST = ['actual', 'estimated', 'partial'];
 
-const withMonths = contractDetail((ctx) => {
-  const upToThis = ctx.db
-    .selectFrom('contracts as earlier')
-    .innerJoin('consumption', 'consumption.contractId', 'earlier.id')
-    .whereRef('earlier.customerId', '=', 'contracts.customerId')
-    .whereRef('earlier.meteringPointId', '=', 'contracts.meteringPointId')
-    .whereRef('earlier.startDate', '<=', 'contracts.startDate');
+export function monthColumns(ctx) {
+  const months = historyUpToContract(ctx, 'consumption').orderBy('month');
   const fields = ['month', 'quality', ...FIGURES, ['isOwn', sql`earlier.id = contracts.id`]];
-  return [jsonList(ctx, upToThis, fields, ['month']).as('months')];
-});
+  return [packRows(ctx, months, fields).as('months')];
+}
 
 /** Two contracts' shares of one month. A figure that either lacks is unknown, not zero. */
 function addUp(a, b) {
@@ -47,16 +41,12 @@ function showMonths(rows) {
 }
 
 /** A holder's history runs on from their earlier contracts there; a guest sees the one contract. */
-function showHistory({ role, kind, months }) {
-  const visible = JSON.parse(months).filter(({ isOwn }) => isOwn || role === 'holder');
+export function showConsumption({ role, kind, months }) {
+  const visible = unpackRows(months).filter(({ isOwn }) => isOwn || role === 'holder');
   return { unit: UNIT_OF_KIND[kind], entries: showMonths(visible) };
 }
 
-/** For each contract from `contractsOf`, `{ unit, entries }`. */
-export async function consumptionOf(ctx, contracts) {
-  const detailed = await withMonths.addTo(ctx, contracts);
-  return new Map(detailed.map((contract) => [contract.id, showHistory(contract)]));
-}
+const withMonths = contractFinder(monthColumns);
 
 export const viewConsumption = async (ctx, user, contractId) =>
-  showHistory(await authorize(ctx, user, contractId, 'view', withMonths.find));
+  showConsumption(await authorize(ctx, user, contractId, 'view', withMonths));

@@ -32,11 +32,11 @@ test('the busiest reads make few trips to the database, however many meters ther
   const { mock } = t.mock.method(api.ctx.db.getExecutor(), 'executeQuery');
 
   const trips = [];
-  for (const path of ['/me', '/meters', `${meter}/consumption`, `${meter}/bills`]) {
+  for (const path of ['/me', '/meters', `${meter}/consumption`, `${meter}/bills`, '/snapshot']) {
     mock.resetCalls();
     await ana.get(path);
     trips.push(mock.callCount());
   }
 
-  assert.deepEqual(trips, [1, 3, 2, 2]);
+  assert.deepEqual(trips, [1, 3, 2, 2, 6]);
 });

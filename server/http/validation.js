@@ -1,9 +1,6 @@
 import { check } from '#rules/schemas/check.js';
+import { isUuid } from '#rules/schemas/fields.js';
 import { invalidInput, notFound } from '../refusal.js';
-
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-
-export const isUuid = (text) => UUID.test(text);
 
 /** The cleaned values, or a 422 that names each field at fault. */
 export function validated(schema, input, context) {

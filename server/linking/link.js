@@ -25,7 +25,9 @@ async function showLinked(ctx, user, place) {
 
 /** Links the place, or answers the attempt that must first prove the user. */
 async function claim(ctx, { user, language }, place) {
-  const { email, provenUserId, id } = await lockCustomer(ctx, place.customerId);
+  const { email, provenUserId, id, oib } = await lockCustomer(ctx, place.customerId);
+  // The supplier may have corrected it since the place was found.
+  if (oib !== user.oib) throw mismatch();
   const isProven = provenUserId === user.id || email === user.email;
   if (!isProven && email) {
     const { customerId, meteringPointId, code } = place;

@@ -49,3 +49,11 @@ export const releaseLink = (ctx, linkId) =>
     if (customer.provenUserId === link.userId) await setProvenUser(ctx, customer.id, null);
     return link;
   });
+
+/** Ends everything that rested on the customer's OIB. Call it after `lockCustomer`. */
+export async function unlinkCustomer(ctx, customerId) {
+  const links = await linksWithCode(ctx).where('customerId', '=', customerId).execute();
+  await endLinks(ctx, links, 'released');
+  await setProvenUser(ctx, customerId, null);
+  await ctx.db.deleteFrom('linkCodes').where('customerId', '=', customerId).execute();
+}

@@ -81,14 +81,18 @@ async function findMessages({ db }, user, ids) {
 
 function selectPage(db, reader, suffix, last) {
   const isOlder = (eb) => eb(eb.refTuple('sentAt', 'id'), '<', eb.tuple(last.sentAt, last.id));
-  const page = (half) => newestFirst(last ? half.where(isOlder) : half, 'messages');
+  const texts = [`title${suffix} as title`, `body${suffix} as body`];
+  const page = (half) =>
+    newestFirst(last ? half.where(isOlder) : half, 'messages').select([
+      'kind',
+      ...texts,
+      'billId',
+      'contractId',
+    ]);
   const query = db
     .selectFrom(inboxOf(db, reader, page).as('inbox'))
-    .innerJoin('messages', 'messages.id', 'inbox.id')
     .leftJoin('messageReads', readBy(reader))
-    .leftJoin('bills', 'bills.id', 'messages.billId')
-    .select(['inbox.id', 'kind', `title${suffix} as title`, `body${suffix} as body`])
-    .select(['billId', 'bills.contractId as meterId', 'inbox.sentAt', 'readAt']);
+    .select(['id', 'kind', 'title', 'body', 'billId', 'contractId as meterId', 'sentAt', 'readAt']);
   return newestFirst(query, 'inbox');
 }
 

@@ -22,6 +22,8 @@ export async function sendMessages(ctx, messages) {
       bodyHr: body.hr,
       bodyEn: body.en,
       billId,
+      contractId:
+        billId && ctx.db.selectFrom('bills').select('contractId').where('id', '=', billId),
       linkId,
       onceKey,
       sentAt,

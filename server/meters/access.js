@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { contractState } from '#rules/meters.js';
-import { param, prepared } from '../db/prepared.js';
+import { isAmong, param, prepared } from '../db/prepared.js';
 import { notFound, Refusal } from '../refusal.js';
 
 const readOnly = () =>
@@ -20,6 +20,18 @@ export const linkGivesContract = (join) =>
   join
     .onRef('contracts.customerId', '=', 'links.customerId')
     .onRef('contracts.meteringPointId', '=', 'links.meteringPointId');
+
+/**
+ * A subquery on `contracts`: the rows of `table` for that contract and for the same customer's
+ * earlier ones there, which are called `earlier`. Only a holder may be shown the earlier ones.
+ */
+export const historyUpToContract = ({ db }, table) =>
+  db
+    .selectFrom('contracts as earlier')
+    .innerJoin(table, `${table}.contractId`, 'earlier.id')
+    .whereRef('earlier.customerId', '=', 'contracts.customerId')
+    .whereRef('earlier.meteringPointId', '=', 'contracts.meteringPointId')
+    .whereRef('earlier.startDate', '<=', 'contracts.startDate');
 
 function grants(db, userId) {
   const held = db
@@ -52,20 +64,28 @@ function inForce(rows, today) {
     .filter(({ id, role, state }) => role === 'holder' || (state === 'active' && !held.has(id)));
 }
 
-/** Makes a `contractsOf` whose contracts also carry `columns(ctx)`. */
-export function contractFinder(columns) {
-  const granted = (ctx) => grantedContracts(ctx.db).select(columns(ctx));
-  const all = prepared(granted);
-  const one = prepared((ctx) => granted(ctx).where('grants.contractId', '=', param('contractId')));
-  return async (ctx, userId, contractId) =>
-    inForce(await (contractId ? one : all)(ctx, { userId, contractId }), ctx.clock.today());
+/**
+ * Finds the contracts that a user holds or follows, each with its metering point, the user's `role`
+ * and its `state` today: `all` of them, `one` by its id, or those `at` some metering points.
+ * Each of `details` is `(ctx) => subqueries` on the table `contracts`, such as for its bills, which
+ * then come in the same one trip to the database.
+ */
+export function contractFinder(...details) {
+  function finder(narrow) {
+    const select = prepared((ctx) =>
+      narrow(grantedContracts(ctx.db).select(details.flatMap((columns) => columns(ctx))), ctx),
+    );
+    return async (ctx, user, wanted) =>
+      inForce(await select(ctx, { userId: user.id, wanted }), ctx.clock.today());
+  }
+  return {
+    all: finder((query) => query),
+    one: finder((query) => query.where('grants.contractId', '=', param('wanted'))),
+    at: finder((query, ctx) => query.where(isAmong(ctx, 'contracts.meteringPointId', 'wanted'))),
+  };
 }
 
-/**
- * `contractsOf(ctx, userId)`: the contracts that a user holds or follows, each with its metering
- * point, the user's `role` and its `state` today. A third argument asks about one contract.
- */
-export const contractsOf = contractFinder(() => []);
+export const plainContracts = contractFinder();
 
 /**
  * The one place that decides what a user may do with a contract, which it answers.
@@ -73,8 +93,8 @@ export const contractsOf = contractFinder(() => []);
  * - `viewAsHolder`: the holder, for what guests never see
  * - `change`: the holder, while the contract is active
  */
-export async function authorize(ctx, user, contractId, action, find = contractsOf) {
-  const [contract] = contractId ? await find(ctx, user.id, contractId) : [];
+export async function authorize(ctx, user, contractId, action, finder = plainContracts) {
+  const [contract] = contractId ? await finder.one(ctx, user, contractId) : [];
   if (!contract) throw notFound();
   if (action !== 'view' && contract.role !== 'holder') throw readOnly();
   if (action === 'change' && contract.state !== 'active') throw inactive();

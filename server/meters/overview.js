@@ -1,7 +1,10 @@
 import { debtCents, nextDueBill, ownOpenBills } from '#rules/bills.js';
 import { UNIT_OF_KIND } from '#rules/meters.js';
-import { showBillSummary, withBillSummary } from '../bills/summaries.js';
+import { billSummaryColumns, showBillSummary } from '../bills/summaries.js';
 import { countUnread } from '../messages/inbox.js';
+import { contractFinder } from './access.js';
+
+export const withBillSummary = contractFinder(billSummaryColumns);
 
 function showContract(contract) {
   const { id, number, tariff, startDate, state, role } = contract;
@@ -46,21 +49,20 @@ const byPlace = (a, b) =>
   collator.compare(a.code, b.code) ||
   collator.compare(b.startDate, a.startDate);
 
-function asMeters({ clock }, summarized) {
-  const today = clock.today();
-  return summarized.toSorted(byPlace).map((each) => showMeter(each, showBillSummary(each, today)));
+/** Contracts with `billSummaryColumns`, as the API's meters. */
+export const showMeters = (contracts, today) =>
+  contracts.toSorted(byPlace).map((each) => showMeter(each, showBillSummary(each, today)));
+
+export function showOverview(contracts, unreadMessages, today) {
+  const meters = showMeters(contracts, today);
+  return { meters, totalDebtCents: debtCents(ownOpenBills(meters)), unreadMessages };
 }
 
-/** Contracts from `contractsOf`, as the API's meters. */
-export const showMeters = async (ctx, contracts) =>
-  asMeters(ctx, await withBillSummary.addTo(ctx, contracts));
-
-/** What Home shows. A caller that has the user's `contracts` already passes them. */
-export async function overview(ctx, user, contracts) {
-  const [summarized, unreadMessages] = await Promise.all([
-    contracts ? withBillSummary.addTo(ctx, contracts) : withBillSummary.find(ctx, user.id),
+/** What Home shows. */
+export async function overview(ctx, user) {
+  const [contracts, unreadMessages] = await Promise.all([
+    withBillSummary.all(ctx, user),
     countUnread(ctx, user),
   ]);
-  const meters = asMeters(ctx, summarized);
-  return { meters, totalDebtCents: debtCents(ownOpenBills(meters)), unreadMessages };
+  return showOverview(contracts, unreadMessages, ctx.clock.today());
 }

@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import { fromThousandths } from '#rules/quantity.js';
 import { lastAccepted } from '#rules/readings.js';
-import { isAmong, prepared } from '../db/prepared.js';
-import { groupBy } from '../groupBy.js';
+import { packRows, unpackRows } from '../db/packed.js';
+import { authorize, contractFinder, historyUpToContract } from '../meters/access.js';
 
 export const showReading = (row) => ({
   id: row.id,
@@ -12,31 +13,40 @@ export const showReading = (row) => ({
   valueHigh: fromThousandths(row.valueHigh),
   valueLow: row.valueLow === null ? null : fromThousandths(row.valueLow),
   state: row.state,
-  needsReview: row.needsReview,
+  needsReview: Boolean(row.needsReview),
   rejectReason: row.rejectReason,
 });
 
-const selectReadings = prepared((ctx) =>
-  ctx.db
-    .selectFrom('readings')
-    .selectAll()
-    .where(isAmong(ctx, 'contractId', 'contractIds'))
-    .orderBy('readAt', 'desc')
-    .orderBy('id'),
-);
+const FIELDS = [
+  ...['contractId', 'readAt', 'day', 'source', 'valueHigh', 'valueLow'],
+  ...['state', 'needsReview', 'rejectReason'],
+  ['id', sql.ref('readings.id')],
+];
 
-/** For each contract id, its readings, newest first. */
-export async function readingsOf(ctx, contractIds) {
-  const rows = await selectReadings(ctx, { contractIds });
-  return groupBy(rows.map(showReading), ({ meterId }) => meterId);
+export function readingColumns(ctx) {
+  const readings = historyUpToContract(ctx, 'readings')
+    .orderBy('readAt', 'desc')
+    .orderBy('readings.id');
+  return [packRows(ctx, readings, FIELDS).as('readings')];
 }
 
-export const readingsOfContract = async (ctx, id) => (await readingsOf(ctx, [id])).get(id) ?? [];
+/** Newest first. The dial runs on when a contract is renewed, and so does a holder's history. */
+const showReadings = ({ role, readings }) =>
+  role === 'holder' ? unpackRows(readings).map(showReading) : [];
+
+const withReadings = contractFinder(readingColumns);
+
+/** `authorize`, answering `{ contract, readings }`. */
+export async function authorizeWithReadings(ctx, user, contractId, action) {
+  const contract = await authorize(ctx, user, contractId, action, withReadings);
+  return { contract, readings: showReadings(contract) };
+}
 
 const RECENT_READINGS = 24;
 
-/** What a phone keeps of one contract's readings: the newest, back to the last accepted ones. */
-export function recentReadings(readings = []) {
+/** What a phone keeps of a contract's readings: the newest, back to the last accepted ones. */
+export function recentReadings(contract) {
+  const readings = showReadings(contract);
   const needed = Object.values(lastAccepted(readings)).map((each) => readings.indexOf(each) + 1);
   const count = Math.max(RECENT_READINGS, ...needed);
   return { readings: readings.slice(0, count), hasOlderReadings: readings.length > count };

@@ -27,6 +27,26 @@ test('a reading is saved as submitted, and heads the history', async (t) => {
   assert.equal(readings[1].valueHigh, 12000);
 });
 
+test("a renewed contract goes on from its holder's last reading, and a buyer's does not", async (t) => {
+  const api = await startApi(t);
+  const code = '0100123456';
+  const readings = [{ day: '2026-05-30', valueHigh: 12000 }];
+  const ended = { code, startDate: '2024-01-01', endDate: '2026-05-31', readings };
+  const next = { code, startDate: '2026-06-01' };
+  const ana = await api.household({ meters: [ended, next] });
+  const buyer = await api.household({ meters: [next] });
+  const meterId = ana.meters[1].id;
+
+  const { readings: cached } = (await ana.get('/snapshot')).body.details[meterId];
+  assert.deepEqual(
+    cached.map(({ valueHigh }) => valueHigh),
+    [12000],
+  );
+  const lower = await ana.post('/readings', { meterId, valueHigh: 11900 });
+  assert.equal(lower.body.code, 'lower_than_previous');
+  assert.deepEqual((await buyer.get(`/meters/${buyer.meters[0].id}/readings`)).body.readings, []);
+});
+
 test('a lower value is saved only for a replaced meter, and flagged for review', async (t) => {
   const { submit } = await start(t);
   const refused = await submit({ valueHigh: 11900 });

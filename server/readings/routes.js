@@ -2,8 +2,7 @@ import { boolean, mixed, object, string } from 'yup';
 import { METER_PHOTO } from '#rules/attachments.js';
 import { REQUIRED } from '#rules/schemas/check.js';
 import { acceptUploads } from '../files/uploads.js';
-import { authorize } from '../meters/access.js';
-import { readingsOfContract } from './history.js';
+import { authorizeWithReadings } from './history.js';
 import { submitReading } from './submit.js';
 
 // How the values are read depends on the meter, so `submitReading` checks them.
@@ -21,8 +20,8 @@ export async function routes(api, ctx) {
     '/meters/:id/readings',
     { schema: { summary: "A contract's readings, newest first" } },
     async ({ user, params }) => {
-      const { id } = await authorize(ctx, user, params.id, 'viewAsHolder');
-      return { readings: await readingsOfContract(ctx, id) };
+      const { readings } = await authorizeWithReadings(ctx, user, params.id, 'viewAsHolder');
+      return { readings };
     },
   );
 

@@ -8,9 +8,8 @@ import { isUniqueViolation, write } from '../db/write.js';
 import { cleanUploads } from '../files/clean.js';
 import { saveFile } from '../files/store.js';
 import { validated } from '../http/validation.js';
-import { authorize } from '../meters/access.js';
 import { Refusal } from '../refusal.js';
-import { readingsOfContract, showReading } from './history.js';
+import { authorizeWithReadings, showReading } from './history.js';
 import { checkLower } from './lower.js';
 
 /** Carries the day's reading, so that a phone that lost the first answer can show it. */
@@ -35,8 +34,8 @@ const insertReading = (ctx, row, photo) =>
   });
 
 export async function submitReading(ctx, user, input, uploads) {
-  const contract = await authorize(ctx, user, input.meterId, 'change');
-  const readings = await readingsOfContract(ctx, contract.id);
+  const lookUp = () => authorizeWithReadings(ctx, user, input.meterId, 'change');
+  const { contract, readings } = await lookUp();
   const previous = lastAccepted(readings);
   const values = validated(readingSchema(contract, previous), input);
 
@@ -64,8 +63,8 @@ export async function submitReading(ctx, user, input, uploads) {
     await insertReading(ctx, row, photo);
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
-    // The day's reading may be another contract's at this metering point, and is then not shown.
-    throw alreadySent(readingSentOn(await readingsOfContract(ctx, contract.id), day));
+    // The day's reading may be another customer's at this metering point, and is then not shown.
+    throw alreadySent(readingSentOn((await lookUp()).readings, day));
   }
   return showReading(row);
 }

@@ -1,8 +1,7 @@
 import { lastAccepted } from '#rules/readings.js';
 import { transferSchema } from '#rules/schemas/requests.js';
 import { validated } from '../http/validation.js';
-import { authorize } from '../meters/access.js';
-import { readingsOfContract } from '../readings/history.js';
+import { authorizeWithReadings } from '../readings/history.js';
 import { checkLower } from '../readings/lower.js';
 import { Refusal } from '../refusal.js';
 
@@ -16,8 +15,7 @@ export const ownershipTransfer = {
   fileName: 'document',
 
   async prepare(ctx, user, input) {
-    const contract = await authorize(ctx, user, input.meterId, 'change');
-    const readings = await readingsOfContract(ctx, contract.id);
+    const { contract, readings } = await authorizeWithReadings(ctx, user, input.meterId, 'change');
     const schema = transferSchema({
       meter: contract,
       contract,

@@ -1,49 +1,50 @@
 import { showUser } from '../accounts/users.js';
-import { billsOf, paymentsRecordedThrough, recentBills } from '../bills/list.js';
-import { consumptionOf } from '../consumption/history.js';
-import { listMessages } from '../messages/inbox.js';
+import { billColumns, paymentsRecordedThrough, recentBills } from '../bills/list.js';
+import { billSummaryColumns } from '../bills/summaries.js';
+import { monthColumns, showConsumption } from '../consumption/history.js';
+import { countUnread, listMessages } from '../messages/inbox.js';
 import { prefsOf } from '../messages/prefs.js';
-import { contractsOf } from '../meters/access.js';
-import { overview } from '../meters/overview.js';
-import { readingsOf, recentReadings } from '../readings/history.js';
+import { contractFinder } from '../meters/access.js';
+import { showOverview } from '../meters/overview.js';
+import { readingColumns, recentReadings } from '../readings/history.js';
 
-const idsOf = (contracts) => contracts.map(({ id }) => id);
+const withEverything = contractFinder(
+  billSummaryColumns,
+  monthColumns,
+  billColumns,
+  readingColumns,
+);
 
-async function meterDetails(ctx, contracts) {
-  const [consumption, bills, readings] = await Promise.all([
-    consumptionOf(ctx, contracts),
-    billsOf(ctx, idsOf(contracts)),
-    readingsOf(ctx, idsOf(contracts.filter(({ role }) => role === 'holder'))),
-  ]);
-  const detail = (id) => ({
-    consumption: consumption.get(id),
-    ...recentBills(bills.get(id)),
-    ...recentReadings(readings.get(id)),
+function showDetails(contracts, today) {
+  const detail = (contract) => ({
+    consumption: showConsumption(contract),
+    ...recentBills(contract, today),
+    ...recentReadings(contract),
   });
   // Sorted, so that the same data always has the same ETag.
-  const ids = idsOf(contracts).sort();
-  return Object.fromEntries(ids.map((id) => [id, detail(id)]));
+  const sorted = contracts.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+  return Object.fromEntries(sorted.map((contract) => [contract.id, detail(contract)]));
 }
 
 /** The phone stores `home`, `inbox` and each of `details` as an entry of its own. */
 export async function takeSnapshot(ctx, user, language) {
-  const contracts = await contractsOf(ctx, user.id);
-  const [home, details, inbox, prefs, recordedThrough] = await Promise.all([
-    overview(ctx, user, contracts),
-    meterDetails(ctx, contracts),
+  const [contracts, inbox, unreadMessages, prefs, recordedThrough] = await Promise.all([
+    withEverything.all(ctx, user),
     listMessages(ctx, user, language),
+    countUnread(ctx, user),
     prefsOf(ctx, user),
     paymentsRecordedThrough(ctx),
   ]);
+  const today = ctx.clock.today();
   return {
     home: {
-      ...home,
+      ...showOverview(contracts, unreadMessages, today),
       user: showUser(user),
       prefs,
       supplier: ctx.config.supplier,
       paymentsRecordedThrough: recordedThrough,
     },
     inbox,
-    details,
+    details: showDetails(contracts, today),
   };
 }
