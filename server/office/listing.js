@@ -72,6 +72,7 @@ async function* everyPage(ctx, list, filters) {
  * The two actions of a list, oldest first: a page as JSON, and all of it as CSV.
  * `query(ctx, filters)` selects from `table`, whose column `time` orders it. The optional
  * `show(rows, ctx)` converts a page, and `columns` names, between spaces, what leaves the server.
+ * `typed` lists those that customers typed, which the CSV keeps a spreadsheet from converting.
  */
 export function listing(declared) {
   const columns = declared.columns.split(/\s+/);
@@ -95,7 +96,7 @@ export function listing(declared) {
       summary: `Export ${about} as CSV`,
       input: filters,
       download: true,
-      run: (ctx, input) => csvFile(name, columns, everyPage(ctx, list, input)),
+      run: (ctx, input) => csvFile(list, everyPage(ctx, list, input)),
     },
   ];
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { addDays } from '#rules/calendar.js';
 import { startOffice } from '../testing/office.js';
+import { formOf, PDF } from '../testing/uploads.js';
 
 const sentOn = (day, valueHigh) => ({ day, valueHigh, source: 'app', state: 'rejected' });
 
@@ -74,6 +75,22 @@ test('no exported cell is a formula, whichever separator the spreadsheet expects
     cells.filter((cell) => /^"*[=+\-@]/.test(cell)),
     [],
   );
+});
+
+test('what a customer typed is not exported as a date or a shorter number', async (t) => {
+  const { office, household, advance } = await startOffice(t);
+  const ana = await household();
+  const address = { type: 'addressChange', street: 'Ilica', postcode: '10000', city: 'Zagreb' };
+  for (const houseNumber of ['12/3', '1E5', '07', '12', 'bb']) {
+    await ana.post('/requests', formOf({ ...address, houseNumber, attachments: [PDF] }));
+    advance(1000);
+  }
+  const rows = parse((await office.get('/requests.csv')).bytes, { columns: true, bom: true });
+  assert.deepEqual(
+    rows.map((row) => row.house_number),
+    ["'12/3", "'1E5", "'07", '12', 'bb'],
+  );
+  assert.equal(rows[0].customer_number, ana.customer.number);
 });
 
 test('delivery choices are exported, and an empty export still has its header', async (t) => {

@@ -91,6 +91,7 @@ export const requestActions = [
     columns: `id type state createdAt closedAt note customerNumber customerName senderEmail
       senderIsProven street houseNumber postcode city contractNumber meterCode newOwnerName
       newOwnerOib transferDate valueHigh valueLow fileIds`,
+    typed: ['street', 'houseNumber', 'city', 'newOwnerName', 'newOwnerOib'],
   }),
   moving('review', 'inReview', 'Mark a request as in review, and tell the customer'),
   moving('complete', 'completed', 'Carry out a request, and tell the customer'),
