@@ -22,6 +22,7 @@ const OFFICE_ROUTES = `
   POST /requests/:id/complete, POST /requests/:id/reject
   GET /deletions, GET /deletions.csv, POST /deletions/:id/complete
   GET /customers/:customer, POST /customers/:customer/reset-address
+  POST /customers/:customer/correct-oib
   POST /customers/:customer/link-code, DELETE /links/:id
   GET /customers/:customer/solar, PUT /customers/:customer/solar/milestones/:milestone
   PUT /customers/:customer/solar/notes, POST /customers/:customer/solar/documents

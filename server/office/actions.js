@@ -5,6 +5,7 @@ import { validated } from '../http/validation.js';
 import { customerActions } from './actions/customers.js';
 import { deletionActions } from './actions/deletions.js';
 import { messageActions } from './actions/messages.js';
+import { oibActions } from './actions/oib.js';
 import { readingActions } from './actions/readings.js';
 import { recordActions } from './actions/records.js';
 import { requestActions } from './actions/requests.js';
@@ -24,6 +25,7 @@ export const ACTIONS = [
   ...requestActions,
   ...deletionActions,
   ...customerActions,
+  ...oibActions,
   ...solarActions,
   ...messageActions,
   ...recordActions,

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inventOib } from '../demo/household.js';
+import { edited, importer, sampleRows } from '../imports/testing/files.js';
 import { inboxOf, startOffice } from '../testing/office.js';
 import { formOf, PDF } from '../testing/uploads.js';
 
@@ -93,4 +95,63 @@ test('a link code proves its holder, and a released link takes the meter away', 
   await office.delete(`/links/${link.id}`);
   assert.deepEqual((await ana.get('/meters')).body.meters, []);
   assert.ok(!(await office.get('/audit.csv')).bytes.includes(code));
+});
+
+test('a corrected OIB takes everything from the old one, and lets its owner link', async (t) => {
+  const { ctx, office, household, sendMails } = await startOffice(t);
+  const [row] = sampleRows('contracts');
+  const wrong = await household({
+    customerNumber: row.customer_number,
+    meters: [{ code: row.meter_code, contractNumber: row.contract_number }, {}],
+  });
+  const [{ id: meterId }] = wrong.meters;
+  const guest = await household({ meters: [], follows: [meterId] });
+  const owner = await household({ oib: row.oib, email: row.email, meters: [] });
+  const path = `/customers/${row.customer_number}`;
+  const { code: linkCode } = (await office.post(`${path}/link-code`)).body;
+  await wrong.put(`/contracts/${meterId}/delivery`, {
+    delivery: 'email',
+    deliveryEmail: wrong.email,
+  });
+  await ctx.db.updateTable('customers').set({ changedAddress: 'Tuđa 1' }).execute();
+  const { load, refuses } = importer(t, ctx);
+  const contracts = edited('contracts', {});
+  await refuses({ contracts }, [2, 'oib', /correct-oib/]);
+
+  const { body } = await office.post(`${path}/correct-oib`, { oldOib: wrong.oib, newOib: row.oib });
+
+  assert.deepEqual(body, { number: row.customer_number, oib: row.oib, droppedAddress: 'Tuđa 1' });
+  for (const who of [wrong, guest]) assert.deepEqual((await who.get('/meters')).body.meters, []);
+  assert.deepEqual(
+    (await sendMails()).map(({ to }) => to),
+    [wrong.email],
+  );
+  assert.deepEqual((await office.get('/deliveries')).body.items, []);
+  assert.equal(
+    (await office.post('/messages', { ...NOTICE, to: row.customer_number })).status,
+    409,
+  );
+  const numbers = { code: row.meter_code, customerNumber: row.customer_number };
+  assert.equal((await wrong.post('/meters/link', numbers)).status, 422);
+  assert.equal((await owner.post('/meters/link/code', { linkCode })).status, 422);
+  assert.doesNotMatch(String((await office.get('/audit.csv')).bytes), /\d{11}/);
+
+  await load({ contracts });
+  assert.equal((await owner.post('/meters/link', numbers)).status, 201);
+  assert.equal((await owner.get('/requests')).body.currentAddress, row.residential_address);
+});
+
+test("an OIB is corrected only to another valid one, and only given the customer's", async (t) => {
+  const { office, household } = await startOffice(t);
+  const [ana, ivo] = [await household(), await household()];
+  for (const [oldOib, newOib, field] of [
+    [ivo.oib, inventOib(), 'oldOib'],
+    [ana.oib, ana.oib, 'newOib'],
+    [ana.oib, '05839201740', 'newOib'],
+  ]) {
+    const path = `/customers/${ana.customer.number}/correct-oib`;
+    const { status, body } = await office.post(path, { oldOib, newOib });
+    assert.deepEqual([status, Object.keys(body.fields)], [422, [field]]);
+  }
+  assert.equal((await ana.get('/meters')).body.meters.length, 1);
 });

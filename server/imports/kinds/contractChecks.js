@@ -33,6 +33,7 @@ const RULES = [
     when: sql`customers.oib <> staged.oib`,
     reason: (row) =>
       `Customer ${quoted(row.customerNumber)} is stored with another OIB. ` +
+      'If that one is wrong, use `office customers correct-oib`. ' +
       'Another person needs a customer number of their own.',
   },
   {
