@@ -1,8 +1,6 @@
 import { write } from '../db/write.js';
 import { forgetTries } from '../limits/tally.js';
 import { queueMail } from '../mail/outbox.js';
-import { ABANDONED_AFTER_MS } from './attempts.js';
-import { purgeSessions } from './sessions.js';
 import { findUser } from './users.js';
 
 /** Only notes the request, once. The back office carries it out. */
@@ -26,18 +24,4 @@ export const forgetAddress = (ctx, email) =>
   write(ctx, async (ctx) => {
     await ctx.db.deleteFrom('attempts').where('email', '=', email).execute();
     await forgetTries(ctx, { subject: email });
-  });
-
-/** Erases what has run out. None of it works by then, so this only keeps it from being kept. */
-export const purgeExpired = (ctx) =>
-  write(ctx, async (ctx) => {
-    const { db, clock } = ctx;
-    await db
-      .deleteFrom('attempts')
-      .where('askedAt', '<=', clock.now(-ABANDONED_AFTER_MS))
-      .execute();
-    for (const table of ['resetLinks', 'linkCodes', 'tallies']) {
-      await db.deleteFrom(table).where('expiresAt', '<=', clock.now()).execute();
-    }
-    await purgeSessions(ctx);
   });

@@ -1,3 +1,3 @@
-import { purgeExpired } from './forget.js';
+import { purgeExpired } from './purge.js';
 
 export const jobs = [{ name: 'purge expired', cron: '17 * * * *', run: purgeExpired }];

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '#rules/calendar.js';
 import { askForCode, codeIn, NEWCOMER, rowsOf, secretIn, signUp } from '../testing/accounts.js';
 import { startApi } from '../testing/api.js';
-import { forgetAddress, purgeExpired } from './forget.js';
+import { forgetAddress } from './forget.js';
+import { purgeExpired } from './purge.js';
 
 const register = (api, changes) => askForCode(api, '/auth/register', { ...NEWCOMER, ...changes });
 const signIn = (api, password) => api.nobody.post('/auth/login', { ...NEWCOMER, password });

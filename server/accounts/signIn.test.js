@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '#rules/calendar.js';
 import { repeat, rowsOf, statusesOf } from '../testing/accounts.js';
 import { startApi } from '../testing/api.js';
-import { purgeExpired } from './forget.js';
+import { purgeExpired } from './purge.js';
 
 async function start(t) {
   const api = await startApi(t);

@@ -33,6 +33,15 @@ async function readForm(request, slot) {
   return { body: Object.fromEntries(fields), uploads };
 }
 
+/** Gives up on a multipart request that failed with `error`, and answers what to throw. */
+export function brokenUpload(request, error) {
+  // The rest is discarded: a client that cannot finish sending never reads the refusal.
+  request.raw.unpipe().resume();
+  // The parser's errors carry no status. A full disk, which has a `syscall`, is our fault.
+  if (!(error instanceof Refusal) && !error.syscall) error.statusCode ??= 400;
+  return error;
+}
+
 /**
  * Lets the routes of `api` take multipart forms as well as JSON. The fields become `request.body`
  * and the files `request.uploads`, as bytes in memory, so that a broken upload leaves nothing.
@@ -46,11 +55,7 @@ export async function acceptUploads(api, slot) {
     try {
       Object.assign(request, await readForm(request, slot));
     } catch (error) {
-      // The rest is discarded: a client that cannot finish sending never reads the refusal.
-      request.raw.unpipe().resume();
-      // The parser's errors about a malformed or interrupted form carry no status.
-      if (!(error instanceof Refusal)) error.statusCode ??= 400;
-      throw error;
+      throw brokenUpload(request, error);
     }
   });
 }

@@ -31,7 +31,6 @@ export async function routes(api, ctx) {
       schema: {
         summary: 'Submit a reading, as JSON or as multipart with a photo',
         body,
-        form: body,
         files: [METER_PHOTO.field],
       },
     },

@@ -47,7 +47,6 @@ export async function routes(api, ctx) {
       schema: {
         summary: 'Ask for an address change or an ownership transfer, as multipart with 1–2 files',
         body,
-        form: body,
         files: [DOCUMENTS.field],
       },
     },

@@ -1,15 +1,7 @@
 import { createApp } from '../app.js';
-import { createClock } from '../clock.js';
-import { readConfig } from '../config.js';
-import { openContext } from '../context.js';
-import { IN_MEMORY } from '../db/sqlite.js';
 import { addHousehold } from '../demo/household.js';
-import { DEMO_SUPPLIER } from '../demo/supplier.js';
-import { createLog } from '../log.js';
 import { sendNextMail } from '../mail/outbox.js';
-import { createTestDatabase } from './database.js';
-
-const START = '2026-11-10T10:00:00Z';
+import { startContext } from './context.js';
 
 /** Calls the API without a socket. Each call answers `{ status, body, headers, bytes }`. */
 function caller(app, token, defaults) {
@@ -34,36 +26,19 @@ function caller(app, token, defaults) {
   return Object.fromEntries(methods.map((method) => [method, call(method)]));
 }
 
-/** The real API on a database of its own and a clock that stands still, closed with test `t`. */
-export async function startApi(t, { now = START, env } = {}) {
-  const database = await createTestDatabase();
-  let millis = Date.parse(now);
-  const logged = [];
-  const settings = { ...DEMO_SUPPLIER, PUBLIC_URL: 'https://app.example.com', ...env };
-  const config = readConfig({ ...settings, DATABASE_URL: database.url });
-  const ctx = await openContext(
-    { ...config, sqliteFile: IN_MEMORY },
-    {
-      clock: createClock(() => millis),
-      log: createLog('trace', { write: (line) => logged.push(line) }),
-    },
-  );
+/** `startContext`, with the real API on it. */
+export async function startApi(t, options) {
+  const context = await startContext(t, options);
+  const { ctx } = context;
   const app = createApp(ctx);
-  t.after(async () => {
-    await app.close();
-    await ctx.db.destroy();
-    await database.drop();
-  });
+  t.after(() => app.close());
 
   const as = (token, defaults) => caller(app, token, defaults);
   return {
-    ctx,
+    ...context,
     app,
-    logged,
     as,
     nobody: as(),
-    setTime: (instant) => (millis = Date.parse(instant)),
-    advance: (ms) => (millis += ms),
 
     /** An invented household that can call the API as its user. */
     async household(wanted) {
