@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startApi } from '../testing/api.js';
+import { startContext } from '../testing/context.js';
 import { countRows } from './stage/tables.js';
 import { counted, edited, importer, problemsOf, SAMPLES, sampleRows } from './testing/files.js';
 
@@ -52,7 +52,7 @@ const BAD_ROWS = {
 };
 
 test('a bad row is reported with its line, column and reason', async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const { load, refuses } = importer(t, ctx);
   await load(SAMPLES);
 
@@ -94,7 +94,7 @@ test('a bad row is reported with its line, column and reason', async (t) => {
 });
 
 test('one bad row keeps all files out, and every problem is listed in order', async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const payments = edited('payments', { bill_number: 'X' }, { amount: 'x', paid_at: 'y' });
   const problems = await problemsOf(importer(t, ctx).load({ ...SAMPLES, payments }));
   assert.deepEqual(
@@ -107,13 +107,13 @@ test('one bad row keeps all files out, and every problem is listed in order', as
 });
 
 test('an unreadable contract is not reported again for each row that names it', async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const contracts = SAMPLES.contracts.replace('2021-06-15', 'lipanj');
   await importer(t, ctx).refuses({ ...SAMPLES, contracts }, [4, 'start_date', /not a date/]);
 });
 
 test('the list stops at a hundred problems, and says so', async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const payments = edited('payments', ...Array(150).fill({ amount: 'x' }));
   await assert.rejects(importer(t, ctx).load({ payments }), ({ problems, message }) => {
     assert.equal(problems.length, 100);

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { isUnavailable } from '../db/unavailable.js';
 import { startApi } from '../testing/api.js';
+import { startContext } from '../testing/context.js';
+import { WITHOUT_POSTGRES } from '../testing/installation.js';
 import { countRows } from './stage/tables.js';
 import { counted, edited, importer, SAMPLES, sampleRows } from './testing/files.js';
 
@@ -57,7 +59,7 @@ test('the samples reach the customer, and importing them again changes nothing',
 });
 
 test('a dry run gives the same counts and stores nothing', async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const { load } = importer(t, ctx);
   const counts = await load(SAMPLES, { dryRun: true });
   assert.equal(await countRows(ctx, 'customers'), 0);
@@ -148,7 +150,7 @@ test('a nightly import never undoes what the app changed', async (t) => {
 });
 
 test("a missing column keeps a contract's stored value, and an empty cell clears it", async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const { load } = importer(t, ctx);
   const storedAfter = async (...changes) => {
     await load({ contracts: edited('contracts', ...changes) });
@@ -179,7 +181,7 @@ test('a metering point is as its newest contract describes it', async (t) => {
   assert.equal((await meter()).registers, 'dual');
 });
 
-const ON_POSTGRES = { skip: !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set' };
+const ON_POSTGRES = { skip: WITHOUT_POSTGRES };
 
 test('a customer changes a contract while its new bills are merged', ON_POSTGRES, async (t) => {
   const { user, id, load, meter } = await withCustomer(t);
@@ -193,7 +195,7 @@ test('a customer changes a contract while its new bills are merged', ON_POSTGRES
 });
 
 test('an import that loses its connection says so, at any step', ON_POSTGRES, async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const { load } = importer(t, ctx);
   const disconnect = () =>
     sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import { boolean, object, string } from 'yup';
+import { brokenUpload } from '../files/uploads.js';
 import { importApart } from '../imports/importApart.js';
 import { KINDS } from '../imports/kinds/index.js';
 import { MAX_FILE_BYTES } from '../imports/limits.js';
@@ -62,14 +63,6 @@ async function publish(ctx, request) {
   } finally {
     await rm(folder, { recursive: true });
   }
-}
-
-function brokenUpload(request, error) {
-  // A client that cannot finish sending never reads the refusal.
-  request.raw.unpipe().resume();
-  // The parser's errors carry no status; a full disk, which has a `syscall`, is our fault.
-  if (!(error instanceof Refusal) && !error.syscall) error.statusCode ??= 400;
-  return error;
 }
 
 /** What `utility-account import` does, over HTTP. */

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdirSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { test } from 'node:test';
-import { startApi } from '../../testing/api.js';
+import { startContext } from '../../testing/context.js';
 import { MAX_PDF_BYTES } from '../limits.js';
 import { counted, edited, importer, SAMPLES, scratchFolder } from '../testing/files.js';
 
@@ -10,7 +10,7 @@ const WITH_PDFS = { allowPdfs: true };
 const naming = (pdf) => ({ bills: edited('bills', { pdf }) });
 
 test("a supplier's own PDF", async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const { load, refuses, folder } = importer(t, ctx);
   await load({ contracts: SAMPLES.contracts });
   mkdirSync(join(folder, 'računi'));

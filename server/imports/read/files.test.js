@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { truncateSync } from 'node:fs';
 import { test } from 'node:test';
-import { startApi } from '../../testing/api.js';
+import { startContext } from '../../testing/context.js';
 import { importFiles } from '../importFiles.js';
 import { MAX_FILE_BYTES } from '../limits.js';
 import {
@@ -51,7 +51,7 @@ const usage = (...lines) => ({
 });
 
 test('files as an office saves them', async (t) => {
-  const { ctx } = await startApi(t);
+  const { ctx } = await startContext(t);
   const { load, refuses, folder } = importer(t, ctx);
   const clean = await load(SAMPLES);
   const stored = async (month) => {
