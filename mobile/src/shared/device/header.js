@@ -1,2 +1,0 @@
-/** A native header pads its own buttons. */
-export const HEADER_INSET = 0;
