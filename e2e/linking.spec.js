@@ -62,3 +62,28 @@ for (const [locale, claimed] of Object.entries(CLAIMED)) {
     });
   });
 }
+
+test('someone linked by a bill alone is led to a link code for what is hidden', async ({
+  page,
+  server,
+  household,
+  openAs,
+}) => {
+  const residentialAddress = 'Savska 5, 10000 Zagreb';
+  const ana = await household({ emailOnFile: null, residentialAddress, meters: [{ months: 3 }] });
+  await openAs(ana);
+  await byId(page, 'tile-solar').click();
+  await expect(byId(page, 'needs-link-code')).toContainText('solar project');
+  await page.goBack();
+  await byId(page, 'tile-changeAddress').click();
+  await expect(byId(page, 'request-submit')).toBeVisible();
+  await expect(page.getByText(residentialAddress)).toHaveCount(0);
+
+  const { code } = await server.withContext((ctx) => issueLinkCode(ctx, ana.customer.id));
+  await byId(page, 'have-link-code').click();
+  await byId(page, 'back-office-code').fill(code);
+  await byId(page, 'back-office-code-submit').click();
+
+  await byId(page, 'tile-changeAddress').click();
+  await expect(byText(page, residentialAddress)).toBeVisible();
+});

@@ -89,7 +89,7 @@ for (const look of LOOKS) {
       });
       for (const step of TOUR) {
         if (step === BACK) {
-          await page.getByLabel(/back$/i).filter({ visible: true }).click();
+          await byId(page, BACK).click();
           continue;
         }
         const [tapped, shown, ownCalls = []] = step;

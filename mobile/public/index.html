@@ -22,12 +22,6 @@
         margin: auto;
         background: #ffffff;
       }
-      /* A covered screen keeps its layout. Without one, its list would draw every row, at no height. */
-      #root [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
-        content-visibility: hidden;
-      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b0c0d;

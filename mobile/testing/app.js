@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { addProfile } from '../src/shared/profiles/enter';
 import { navigationRef } from '../src/shared/profiles/stage';
@@ -45,6 +45,20 @@ export async function navigate(name, params) {
   act(() => navigationRef.navigate(name, params));
   await settle();
 }
+
+export async function goBack() {
+  act(() => navigationRef.goBack());
+  await settle();
+}
+
+export async function press(element) {
+  fireEvent.press(element);
+  await settle();
+}
+
+export const pressId = (testId) => press(screen.getByTestId(testId));
+
+export const pressText = (text) => press(screen.getByText(text));
 
 export const routeNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
 

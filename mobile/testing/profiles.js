@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { settle } from './app';
+import { screen } from '@testing-library/react-native';
+import { press } from './app';
 import { phone } from './phone';
 import { standIn } from './standIn';
 
@@ -13,11 +13,6 @@ export const people = (...names) =>
       return { ...(await standIn.household({ fullName: `${name} Testić`, meters })), address };
     }),
   );
-
-export async function press(element) {
-  fireEvent.press(element);
-  await settle();
-}
 
 /** The two taps that change profile. */
 export async function switchTo({ fullName }) {

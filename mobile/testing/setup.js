@@ -23,7 +23,7 @@ jest.mock('expo-localization', () => require('./phone').localization);
 jest.mock('../src/app/settling', () => ({ SETTLE_MS: 0 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-notifications', () => require('./notifications').notifications);
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 // FlashList draws nothing until it has measured, and here nothing has a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -1,34 +1,44 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { streetOf } from '../entities/meter/describe';
+import { useHome } from '../entities/meter/hooks';
 import { ProfileButton } from '../entities/profile/ProfileButton';
 import { HeaderActions } from '../features/home/HeaderActions';
+import { useLanguage } from '../shared/i18n/language';
 import { screenNamed } from './loadScreen';
+import { Navigator, Screen } from './navigator';
 import { OPEN_ROUTES, PROFILE_ROUTES } from './routes';
 
-const { Navigator, Screen } = createNativeStackNavigator();
-
-const SCREEN_OPTIONS = {
-  title: '',
+const TITLES = { ...PROFILE_ROUTES, ...OPEN_ROUTES };
+const HEADER = {
   headerTitleAlign: 'center',
   headerTitleStyle: { fontFamily: 'System', fontSize: 17, fontWeight: '600' },
   headerBackButtonDisplayMode: 'minimal',
 };
 const WITH_PROFILE = { headerRight: () => <ProfileButton /> };
-const HOME = {
-  headerTitle: () => null,
-  headerLeft: () => <ProfileButton withName />,
-  headerRight: () => <HeaderActions />,
-};
+const HOME = { headerLeft: () => <ProfileButton withName />, headerRight: () => <HeaderActions /> };
 
 const screen = (name, options) => (
   <Screen key={name} name={name} getComponent={() => screenNamed(name)} options={options} />
 );
 
-export function Stack({ isSignedIn }) {
+// Made once, since a screen whose element is new renders again.
+const OPEN_SCREENS = Object.keys(OPEN_ROUTES).map((name) => screen(name));
+const PROFILE_SCREENS = Object.keys(PROFILE_ROUTES).map((name) =>
+  screen(name, name === 'Home' ? HOME : WITH_PROFILE),
+);
+
+/** Titles are given here, since one that a screen sets itself costs a second render of the stack. */
+export function Stack({ meters = [], children }) {
+  const language = useLanguage();
+  const optionsOf = ({ route: { name, params } }) => {
+    const meter = name === 'MeterDetail' && meters.find(({ id }) => id === params.meterId);
+    return { ...HEADER, title: meter ? streetOf(meter) : TITLES[name][language] };
+  };
   return (
-    <Navigator screenOptions={SCREEN_OPTIONS}>
-      {isSignedIn &&
-        PROFILE_ROUTES.map((name) => screen(name, name === 'Home' ? HOME : WITH_PROFILE))}
-      {OPEN_ROUTES.map((name) => screen(name))}
+    <Navigator screenOptions={optionsOf}>
+      {children}
+      {OPEN_SCREENS}
     </Navigator>
   );
 }
+
+export const ProfileStack = () => <Stack meters={useHome().data?.meters}>{PROFILE_SCREENS}</Stack>;

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useTheme } from 'react-native-paper';
+import { useSendReads } from '../features/messages/useSendReads';
 import { useNoticeToasts } from '../features/notifications/useNoticeToasts';
 import { followBackButton } from '../shared/device/backButton';
 import { releaseSplash } from '../shared/device/splash';
@@ -8,7 +9,7 @@ import { StageContext } from '../shared/profiles/hooks';
 import { navigationRef } from '../shared/profiles/stage';
 import { useSync } from '../shared/profiles/stored';
 import { ToastHost } from '../shared/ui/Toast';
-import { Stack } from './Stack';
+import { ProfileStack, Stack } from './Stack';
 
 const documentTitle = { formatter: () => 'Utility Account' };
 const onStateChange = () => followBackButton(navigationRef);
@@ -22,6 +23,7 @@ function onReady() {
 function Upkeep() {
   useSync({ notifyOnChangeProps: [] });
   useNoticeToasts();
+  useSendReads();
   return null;
 }
 
@@ -40,7 +42,7 @@ export function Stage({ stage }) {
             onReady={onReady}
             onStateChange={onStateChange}
           >
-            <Stack isSignedIn={Boolean(stage.userId)} />
+            {stage.userId ? <ProfileStack /> : <Stack />}
           </NavigationContainer>
           <Upkeep />
         </ToastHost>

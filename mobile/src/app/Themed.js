@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
+import { palettes } from '../shared/theme/palette';
 import { PaletteContext } from '../shared/theme/styles';
 import { createTheme } from '../shared/theme/themes';
 
@@ -12,7 +13,7 @@ export function Themed({ children }) {
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style="auto" />
-      <PaletteContext value={theme.palette}>{children}</PaletteContext>
+      <PaletteContext value={palettes[scheme]}>{children}</PaletteContext>
     </ThemeProvider>
   );
 }

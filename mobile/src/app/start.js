@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { launchLink, startNotifications } from '../features/notifications/start';
+import { loadIconFont } from '../shared/device/iconFont';
 import { launchUrl, watchUrls } from '../shared/device/links';
 import { discardAllPicked } from '../shared/device/pickedFiles';
 import { watchOtherTabs, watchPresence } from '../shared/device/presence';
@@ -26,6 +27,7 @@ async function openFirstScreen() {
     launchUrl().catch(nothing),
     launchLink().catch(nothing),
     loadProfiles(),
+    loadIconFont().catch(nothing),
   ]);
   const link = tapped ?? (url && parseLink(url));
   if (link) return openLink(link);

@@ -4,7 +4,17 @@ import { addDays, zagrebInstant } from '@utility-account/rules/calendar.js';
 import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
 import { NativeModules } from 'react-native';
-import { navigate, openApp, restartApp, routeNames, setOnline, settle } from '../../testing/app';
+import {
+  navigate,
+  openApp,
+  press,
+  pressId,
+  pressText,
+  restartApp,
+  routeNames,
+  setOnline,
+  settle,
+} from '../../testing/app';
 import { phone } from '../../testing/phone';
 import { standIn } from '../../testing/standIn';
 import { today } from '../shared/today';
@@ -18,11 +28,6 @@ const open = (amountCents, paidCents, days) => ({
   paidCents,
   dueDate: addDays(today(), days),
 });
-
-async function press(element) {
-  fireEvent.press(element);
-  await settle();
-}
 
 async function openMeter(wanted, tab) {
   const holder = await standIn.household({ meters: [wanted] });
@@ -44,25 +49,25 @@ function lastShared() {
 test('a bill opens its PDF after a failure, and its barcode is shared and copied offline', async () => {
   const { bills } = await openMeter({ bills: [open(8000, 3000, 5)] }, 'bills');
   expect(screen.getByTestId('bill-row')).toHaveTextContent(/80\.00.*Partial.*50\.00.€ left to pay/);
-  await press(screen.getByTestId('bill-row'));
+  await pressId('bill-row');
 
   standIn.fail('serverError');
-  await press(screen.getByText('View PDF'));
+  await pressText('View PDF');
   expect(screen.getByText('Something went wrong on our side.')).toBeOnTheScreen();
   standIn.fail(null);
-  await press(screen.getByText('Try again'));
+  await pressText('Try again');
   expect(lastShared()).toEqual([`racun-${bills[0].number}.pdf`, 'application/pdf', 'PDF']);
 
   await setOnline(false);
   expect(screen.getByTestId('view-pdf')).toBeDisabled();
-  await press(screen.getByText('Pay with barcode'));
+  await pressText('Pay with barcode');
   expect(screen.getByLabelText('Payment barcode for 50.00 €')).toBeOnTheScreen();
   NativeModules.RNSVGSvgViewModule.toDataURL = (view, size, answer) => answer(btoa('\x89PNG'));
-  await press(screen.getByText('Share barcode'));
+  await pressText('Share barcode');
   expect(lastShared()).toEqual([`racun-${bills[0].number}.png`, 'image/png', 'PNG']);
   await press(screen.getByLabelText('Copy reference'));
   expect(setStringAsync).toHaveBeenLastCalledWith(bills[0].reference);
-  expect(screen.getByTestId('toast')).toHaveTextContent('Reference copied');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Reference copied/);
 });
 
 test('a cached bill turns overdue at midnight in Zagreb', async () => {
@@ -88,7 +93,7 @@ test('older bills are fetched only when asked for, or when one is opened', async
   const listed = () => screen.UNSAFE_getByProps({ testID: 'bills' }).props.data.length;
   expect([listed(), fetches()]).toEqual([36, 0]);
 
-  await press(screen.getByText('Show older bills'));
+  await pressText('Show older bills');
   expect([listed(), fetches()]).toEqual([40, 1]);
   expect(screen.queryByText('Show older bills')).toBeNull();
 
@@ -111,7 +116,7 @@ test('open bills are those of held contracts, ended ones too, the first due firs
   });
   await openApp(ana);
 
-  await press(screen.getByTestId('open-bills'));
+  await pressId('open-bills');
 
   const rows = screen.getAllByTestId('bill-row');
   expect(rows).toHaveLength(2);
@@ -126,15 +131,15 @@ test('open bills are those of held contracts, ended ones too, the first due firs
 
 test('a delivery choice survives a failed save, and then shows on the contract', async () => {
   await openMeter({}, 'contract');
-  await press(screen.getByText('Change delivery'));
-  await press(screen.getByTestId('delivery-email'));
+  await pressText('Change delivery');
+  await pressId('delivery-email');
   fireEvent.changeText(screen.getByTestId('delivery-address'), ' Racuni@Example.com');
 
   standIn.fail('unreachable');
-  await press(screen.getByText('Save'));
+  await pressText('Save');
   expect(screen.getByTestId('form-failure')).toHaveTextContent('The server cannot be reached.');
   standIn.fail(null);
-  await press(screen.getByTestId('save-delivery'));
+  await pressId('save-delivery');
 
   expect(routeNames()).toEqual(['Home', 'MeterDetail']);
   expect(screen.getByTestId('contract')).toHaveTextContent(/E-invoiceSent toracuni@example\.com/);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from '@utility-account/rules/calendar.js';
-import { openApp, restartApp, settle } from '../../testing/app';
+import { openApp, pressText, restartApp } from '../../testing/app';
 import { standIn } from '../../testing/standIn';
 import { today } from '../shared/today';
 
@@ -60,8 +60,7 @@ test.each([
     new RegExp(`${message}Last updated`),
   );
   standIn.fail(null);
-  fireEvent.press(screen.getByText('Try again'));
-  await settle();
+  await pressText('Try again');
   expect(screen.queryByTestId('connection-banner')).toBeNull();
 });
 
@@ -71,8 +70,7 @@ test('with nothing cached, a failure fills the screen and can be retried', async
   await openApp(ana);
 
   standIn.fail(null);
-  fireEvent.press(screen.getByText('Try again'));
-  await settle();
+  await pressText('Try again');
 
   expect(screen.getByTestId('meter-card')).toBeOnTheScreen();
 });

@@ -3,8 +3,6 @@ import { SupplierContact } from '../entities/supplier/SupplierContact';
 import { LinkCodeForm } from '../features/linkMeter/LinkCodeForm';
 import { LinkForm } from '../features/linkMeter/LinkForm';
 import { Offer, OfferedMeters } from '../features/linkMeter/OfferedMeters';
-import { texts } from '../features/linkMeter/texts';
-import { useTexts } from '../shared/i18n/translate';
 import { Page } from '../shared/ui/Page';
 
 function Content({ isSignUp, isOffering, byCode }) {
@@ -19,9 +17,8 @@ function Content({ isSignUp, isOffering, byCode }) {
 }
 
 export function LinkMeter({ route }) {
-  const t = useTexts(texts);
   return (
-    <Page title={t('title')}>
+    <Page>
       <Content {...route.params} />
       <SupplierContact />
     </Page>

@@ -1,17 +1,14 @@
 import { LeaveButtons } from '../entities/profile/LeaveButtons';
 import { NicknameForm } from '../features/profiles/NicknameForm';
-import { texts } from '../features/profiles/texts';
-import { useTexts } from '../shared/i18n/translate';
 import { useProfiles } from '../shared/profiles/hooks';
 import { Heading } from '../shared/ui/Heading';
 import { Page } from '../shared/ui/Page';
 
 export function ManageProfile({ route, navigation }) {
-  const t = useTexts(texts);
   const profile = useProfiles().find(({ userId }) => userId === route.params.userId);
   const back = () => navigation.goBack();
   return (
-    <Page title={t('manageTitle')} refreshes={false}>
+    <Page refreshes={false}>
       {profile && (
         <>
           <Heading

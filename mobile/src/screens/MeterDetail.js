@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { streetOf } from '../entities/meter/describe';
 import { useMeter } from '../entities/meter/hooks';
 import { MeterTabs, tabsOf } from '../entities/meter/MeterTabs';
 import { BillsTab } from '../features/bills/BillsTab';
@@ -24,10 +23,9 @@ function Sections({ meter, firstTab }) {
 }
 
 export function MeterDetail({ route: { params } }) {
-  const query = useMeter(params.meterId);
   return (
-    <Page title={query.data ? streetOf(query.data) : ''} scroll={false}>
-      <QueryView query={query}>
+    <Page scroll={false}>
+      <QueryView query={useMeter(params.meterId)}>
         {(meter) => <Sections key={meter.id} meter={meter} firstTab={params.tab} />}
       </QueryView>
     </Page>

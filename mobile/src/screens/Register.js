@@ -8,7 +8,7 @@ import { Page } from '../shared/ui/Page';
 export function Register() {
   const t = useTexts(texts);
   return (
-    <Page title={t('register')}>
+    <Page>
       <SignUpStep step={1} />
       <Heading title={t('registerTitle')} subtitle={t('registerDetail')} />
       <RegisterForm />

@@ -1,7 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { navigate, openApp, restartApp, routeNames, settle } from '../../testing/app';
+import {
+  goBack,
+  navigate,
+  openApp,
+  pressId,
+  restartApp,
+  routeNames,
+  settle,
+} from '../../testing/app';
 import { phone } from '../../testing/phone';
 import { standIn } from '../../testing/standIn';
 import { navigationRef } from '../shared/profiles/stage';
@@ -18,16 +26,6 @@ async function type(values) {
   await settle();
 }
 
-async function press(id) {
-  fireEvent.press(field(id));
-  await settle();
-}
-
-async function goBack() {
-  act(() => navigationRef.goBack());
-  await settle();
-}
-
 const fillRegister = (email) =>
   type({
     'register-name': 'Marija Kovač',
@@ -38,21 +36,21 @@ const fillRegister = (email) =>
 
 test('the first error is announced, and neither going back nor a failure loses anything', async () => {
   await openApp();
-  await press('register');
+  await pressId('register');
   await type({ 'register-name': 'Marija Kovač', 'register-oib': '12345678901' });
   expect(screen.getByText(/check digit is wrong/)).toBeOnTheScreen();
-  await press('register-submit');
+  await pressId('register-submit');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringMatching(/check digit is wrong/),
   );
 
   await fillRegister('marija@gmial.com');
-  await press('email-suggestion');
+  await pressId('email-suggestion');
   standIn.fail('serverError');
-  await press('register-submit');
+  await pressId('register-submit');
   expect(field('register-submit')).toHaveTextContent('Try again');
   await goBack();
-  await press('register');
+  await pressId('register');
   expect(field('register-email')).toHaveDisplayValue('marija@gmail.com');
   expect(field('register-password')).toHaveDisplayValue(PASSWORD);
 });
@@ -60,10 +58,10 @@ test('the first error is announced, and neither going back nor a failure loses a
 test('a double tap registers once, and a killed app reopens on the code, with no password', async () => {
   const email = `marija.${Math.random()}@example.com`;
   await openApp();
-  await press('register');
+  await pressId('register');
   await fillRegister(email);
   fireEvent.press(field('register-submit'));
-  await press('register-submit');
+  await pressId('register-submit');
   expect(callsTo('/auth/register')).toHaveLength(1);
 
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -87,21 +85,21 @@ test('a double tap registers once, and a killed app reopens on the code, with no
 test("a stored profile's address is refused at once for a plus address, and adding is cancelled", async () => {
   const ana = await standIn.household({ meters: [] });
   await openApp(ana);
-  await press('profile-button');
-  await press('add-profile');
-  await press('register');
+  await pressId('profile-button');
+  await pressId('add-profile');
+  await pressId('register');
   await fillRegister(ana.email.toUpperCase());
   expect(screen.getByText(/Ana Horvat already uses this address/)).toBeOnTheScreen();
-  await press('register-submit');
+  await pressId('register-submit');
   expect(callsTo('/auth/register')).toEqual([]);
 
-  await press('plus-address');
-  await press('register-submit');
+  await pressId('plus-address');
+  await pressId('register-submit');
   expect(field('code-address')).toHaveTextContent(ana.email.replace('@', '+marija@'));
   expect(callsTo('/auth/register')[0].token).toBeUndefined();
 
-  await press('sign-in-instead');
-  await press('sign-in-cancel');
+  await pressId('sign-in-instead');
+  await pressId('sign-in-cancel');
   expect(routeNames()).toEqual(['Home', 'Profiles']);
 });
 
@@ -112,12 +110,13 @@ test('an expired profile finds its e-mail filled, the switcher near, and its pho
   await restartApp();
   expect(screen.getByText('The session of Ana Horvat has ended.')).toBeOnTheScreen();
   expect(field('sign-in-email')).toHaveDisplayValue(ana.email);
-  await press('switch-profile');
+  expect(screen.queryByText('Create account')).toBeNull();
+  await pressId('switch-profile');
   expect(field('profile-row')).toBeOnTheScreen();
   await goBack();
 
   await type({ 'sign-in-password': ana.password });
-  await press('sign-in-submit');
+  await pressId('sign-in-submit');
   await navigate('Devices');
   expect(field('device-row')).toHaveTextContent(/Pixel 9 • Android.*This device/);
 });

@@ -1,6 +1,4 @@
 import { ForgotForm, ResetByCodeForm, ResetByLinkForm } from '../features/auth/recoveryForms';
-import { texts } from '../features/auth/texts';
-import { useTexts } from '../shared/i18n/translate';
 import { Page } from '../shared/ui/Page';
 
 /** A link that lost its secret on the way can only ask for another. */
@@ -10,9 +8,8 @@ function Content({ secret, attemptId, email }) {
 }
 
 export function ResetPassword({ route }) {
-  const t = useTexts(texts);
   return (
-    <Page title={t('reset')}>
+    <Page>
       <Content {...route.params} />
     </Page>
   );

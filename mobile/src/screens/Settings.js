@@ -4,18 +4,15 @@ import { AccountRows } from '../features/settings/AccountRows';
 import { DeletionCard } from '../features/settings/DeletionCard';
 import { LanguageCard } from '../features/settings/LanguageCard';
 import { NotificationsCard } from '../features/settings/NotificationsCard';
-import { texts } from '../features/settings/texts';
-import { useTexts } from '../shared/i18n/translate';
 import { useProfile } from '../shared/profiles/hooks';
 import { Heading } from '../shared/ui/Heading';
 import { Page } from '../shared/ui/Page';
 
 export function Settings() {
-  const t = useTexts(texts);
   const profile = useProfile();
   if (!profile) return null;
   return (
-    <Page title={t('settings')}>
+    <Page>
       <View testID="settings">
         <Heading title={profile.displayName} subtitle={profile.email} />
       </View>

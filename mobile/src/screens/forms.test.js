@@ -4,7 +4,7 @@ import { addDays } from '@utility-account/rules/calendar.js';
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { navigate, openApp, settle } from '../../testing/app';
+import { navigate, openApp, pressText, settle } from '../../testing/app';
 import { fileSystem, phone } from '../../testing/phone';
 import { standIn } from '../../testing/standIn';
 import { discardAllPicked } from '../shared/device/pickedFiles';
@@ -53,11 +53,6 @@ axios.defaults.adapter = async (config) => {
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
-async function press(text) {
-  fireEvent.press(screen.getByText(text));
-  await settle();
-}
-
 function copyToCache(folder, name, content = '%PDF-1.4 scan') {
   const uri = `cache/${folder}/${name}`;
   phone.files.set(uri, content);
@@ -66,7 +61,7 @@ function copyToCache(folder, name, content = '%PDF-1.4 scan') {
 
 async function upload(...assets) {
   getDocumentAsync.mockResolvedValueOnce({ assets });
-  await press('Upload file');
+  await pressText('Upload file');
 }
 
 const daysAgo = (count, valueHigh, rest) => ({ day: addDays(today(), -count), valueHigh, ...rest });
@@ -81,15 +76,15 @@ async function open(route, meter, params) {
 test('a leap is questioned, and a retry after a lost answer shows the saved reading', async () => {
   await open('SubmitReading', { kind: 'gas', readings: [daysAgo(30, 1200)] });
   await type('Meter reading', '1234567');
-  await press('Submit');
+  await pressText('Submit');
   expect(screen.getByText('Is this reading right?')).toBeOnTheScreen();
-  await press('No, correct it');
+  await pressText('No, correct it');
 
   await type('Meter reading', '1234.567');
   expect(screen.getByText('Will be sent as 1,234.567 m³')).toBeOnTheScreen();
   losesNextAnswer = true;
-  await press('Submit');
-  await press('Try again');
+  await pressText('Submit');
+  await pressText('Try again');
 
   expect(screen.getByText('Reading submitted')).toBeOnTheScreen();
   expect(screen.getByTestId('reading-row')).toHaveTextContent(/Submitted.*1,234.567 m³/);
@@ -102,8 +97,8 @@ test('a value below one that only the server knows still asks about a replaced m
   await standIn.changeRow('readings', id, { state: 'accepted' });
   await type('High tariff (VT)', '12 400');
   await type('Low tariff (NT)', '6100');
-  await press('Submit');
-  await press('Yes, it was replaced');
+  await pressText('Submit');
+  await pressText('Yes, it was replaced');
 
   expect(screen.getByTestId('reading-row')).toHaveTextContent(/12,400.*6,100.*Flagged for review/);
 });
@@ -115,7 +110,7 @@ test("an ended contract's readings show their reasons and older ones, and no way
 
   expect(screen.getByText('Reason: Blurred photo')).toBeOnTheScreen();
   expect(screen.queryByText('Submit reading')).toBeNull();
-  await press('Show older readings');
+  await pressText('Show older readings');
   expect(screen.UNSAFE_getAllByType(List).at(-1).props.data).toHaveLength(26);
   expect(screen.queryByText('Show older readings')).toBeNull();
 });
@@ -123,19 +118,19 @@ test("an ended contract's readings show their reasons and older ones, and no way
 test('without the camera a file is offered, a retry makes one request, and no copy stays', async () => {
   await open('ChangeAddress', {});
   requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  await press('Take photo');
+  await pressText('Take photo');
   expect(screen.getByText(/no access to the camera.*upload a file instead/)).toBeOnTheScreen();
 
   const huge = copyToCache('DocumentPicker', 'huge.pdf', 'x'.repeat(MAX_FILE_BYTES + 1));
   await upload(huge, copyToCache('DocumentPicker', 'id.pdf'));
   expect(screen.getByText('A file can be at most 10 MB')).toBeOnTheScreen();
-  expect(screen.getByTestId('attachment')).toHaveTextContent('id.pdf');
+  expect(screen.getByTestId('attachment')).toHaveTextContent(/id\.pdf/);
 
   const address = { Street: 'Riva', 'House number': '1', Postcode: '21000', City: 'Split' };
   for (const [label, text] of Object.entries(address)) await type(label, text);
   losesNextAnswer = true;
-  await press('Submit request');
-  await press('Try again');
+  await pressText('Submit request');
+  await pressText('Try again');
   await act(() => currentStage().queryClient.refetchQueries({ queryKey: ['requests'] }));
   await settle();
 
@@ -146,7 +141,7 @@ test('without the camera a file is offered, a retry makes one request, and no co
 test('an iPhone is asked for a JPEG, whose copy outlives neither the profile nor a crash', async () => {
   const ana = await open('TransferOwnership', {});
   launchImageLibraryAsync.mockResolvedValueOnce({ assets: [copyToCache('ImagePicker', 'a.jpg')] });
-  await press('Choose photo');
+  await pressText('Choose photo');
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
   );

@@ -3,7 +3,7 @@ import { remainingCents } from '@utility-account/rules/bills.js';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
-import { space } from '../../shared/theme/palette';
+import { layout } from '../../shared/theme/layout';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
 import { KIND_LOOKS, placeOf, useKindName } from '../meter/describe';
@@ -22,7 +22,7 @@ function Row({ bill, meterId, children, ...props }) {
       onPress={() => navigation.navigate('BillDetail', { meterId, billId: bill.id })}
       {...props}
     >
-      <View style={styles.standing}>
+      <View style={layout.spread}>
         <Text variant="detail">{t('due', { day: format.day(bill.dueDate) })}</Text>
         <BillStatus bill={bill} />
       </View>
@@ -70,12 +70,4 @@ export function OpenBillRow({ bill, meter }) {
 
 const styles = StyleSheet.create({
   amount: { fontVariant: ['tabular-nums'] },
-  standing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-    rowGap: 2,
-  },
 });

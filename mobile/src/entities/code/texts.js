@@ -9,6 +9,8 @@ export const texts = defineTexts('code', {
     resendIn: 'No e-mail? Look in your spam folder, or ask again in {{seconds}}\u00a0s.',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
+    haveLinkCode: 'I have a link code',
+    askForLinkCode: 'Contact us, and we will give you a link code.',
     reminder:
       'If this address already has an account, it gets a reminder of that instead of a code.',
   },
@@ -20,6 +22,8 @@ export const texts = defineTexts('code', {
     resendIn: 'Nema poruke? Pogledajte u neželjenu poštu ili zatražite novu za {{seconds}}\u00a0s.',
     resend: 'Pošalji novi kod',
     resent: 'Novi kod je poslan',
+    haveLinkCode: 'Imam kod za povezivanje',
+    askForLinkCode: 'Javite nam se i dat ćemo Vam kod za povezivanje.',
     reminder:
       'Ako za ovu adresu već postoji korisnički račun, umjesto koda stiže podsjetnik na to.',
   },

@@ -4,11 +4,11 @@ import { useMeter, useMeterDetail } from './hooks';
 import { MeterRow } from './MeterRow';
 
 /** A page about one meter: which it is, then `children(meter, detail)`. */
-export function MeterPage({ title, meterId, children }) {
+export function MeterPage({ meterId, children }) {
   const meterQuery = useMeter(meterId);
   const detailQuery = useMeterDetail(meterId);
   return (
-    <Page title={title}>
+    <Page>
       <QueryView query={meterQuery}>
         {(meter) => (
           <>

@@ -4,7 +4,7 @@ import { PINNED_TEXT_SCALE, space } from '../../shared/theme/palette';
 import { Icon } from '../../shared/ui/Icon';
 import { Segments } from '../../shared/ui/Segments';
 import { Text } from '../../shared/ui/Text';
-import { KIND_LOOKS } from './describe';
+import { KIND_LOOKS, labelOf } from './describe';
 import { MeterStanding } from './MeterStanding';
 import { texts } from './texts';
 
@@ -26,10 +26,9 @@ export function MeterTabs({ meter, tab, onChange }) {
     <View style={styles.top}>
       <View style={styles.identity}>
         <Icon name={icon} tone={tone} size={16} />
-        <Text
-          variant="detail"
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-        >{`${t(meter.kind)} • ${meter.code}`}</Text>
+        <Text variant="detail" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          {labelOf(meter, t)}
+        </Text>
         <MeterStanding meter={meter} />
       </View>
       <Segments label={t('tabs')} options={options} value={tab} onChange={onChange} />

@@ -22,3 +22,6 @@ export const useKindName = () => useTexts(texts);
 
 /** 'Gas • Ilica 10' */
 export const placeOf = (meter, kindName) => `${kindName(meter.kind)} • ${streetOf(meter)}`;
+
+/** 'Gas • 0100123456' */
+export const labelOf = (meter, kindName) => `${kindName(meter.kind)} • ${meter.code}`;

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { HEADER_INSET } from '../../shared/device/header';
 import { useTexts } from '../../shared/i18n/translate';
 import { useProfile } from '../../shared/profiles/hooks';
 import { profileName } from '../../shared/profiles/store';
@@ -42,7 +41,6 @@ export function ProfileButton({ withName }) {
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
-    marginHorizontal: HEADER_INSET,
     paddingHorizontal: space.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ export const useSupplierInfo = () =>
     queryKey: ['supplier'],
     async queryFn() {
       await afterPaint();
-      return (await publicClient().get(endpoints.supplier)).data;
+      return (await publicClient.get(endpoints.supplier)).data;
     },
     staleTime: Infinity,
   }).data ?? {};

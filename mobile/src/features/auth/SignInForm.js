@@ -6,6 +6,7 @@ import { DemoPeople } from '../../entities/supplier/demo';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
+import { useProfiles } from '../../shared/profiles/hooks';
 import { useAddProfile } from '../../shared/profiles/useAddProfile';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
@@ -14,10 +15,29 @@ import { signIn } from './api';
 import { texts } from './signInTexts';
 import { WayOut } from './Welcome';
 
+function NewHere() {
+  const t = useTexts(texts);
+  const navigation = useNavigation();
+  return (
+    <>
+      <Text variant="detail" center>
+        {t('newHere')}
+      </Text>
+      <Button
+        testID="register"
+        variant="outlined"
+        label={t('register')}
+        onPress={() => navigation.navigate('Register')}
+      />
+    </>
+  );
+}
+
 export function SignInForm({ email = '' }) {
   const t = useTexts(texts);
   const navigation = useNavigation();
   const addProfile = useAddProfile();
+  const isReturning = useProfiles().some((profile) => profile.email === email);
   const form = useForm({
     schema: signInSchema,
     initialValues: { email, password: '' },
@@ -36,15 +56,7 @@ export function SignInForm({ email = '' }) {
           onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
         />
       </Card>
-      <Text variant="detail" center>
-        {t('newHere')}
-      </Text>
-      <Button
-        testID="register"
-        variant="outlined"
-        label={t('register')}
-        onPress={() => navigation.navigate('Register')}
-      />
+      {!isReturning && <NewHere />}
       <WayOut />
       <DemoPeople
         title={t('demo')}

@@ -4,7 +4,7 @@ import { deviceName } from '../../shared/device/deviceName';
 
 // None of these is made as the profile on screen, even while another is being added over it.
 
-const post = async (path, body) => (await publicClient().post(path, body)).data;
+const post = async (path, body) => (await publicClient.post(path, body)).data;
 const startSession = (path, body) => post(path, { ...body, device: deviceName() });
 
 export const register = (person) => post(endpoints.register, person);

@@ -3,7 +3,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 // Apart from the rest of this folder's texts, since Sign in is part of a cold start.
 export const texts = defineTexts('signIn', {
   en: {
-    title: 'Sign in',
     submit: 'Sign in',
     welcome: 'Your electricity and gas in one place',
     add: 'Add profile',
@@ -19,7 +18,6 @@ export const texts = defineTexts('signIn', {
     otherLanguage: 'Hrvatski',
   },
   hr: {
-    title: 'Prijava',
     submit: 'Prijavi se',
     welcome: 'Vaša struja i plin na jednom mjestu',
     add: 'Dodaj profil',

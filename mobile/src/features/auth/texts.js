@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('auth', {
   en: {
-    register: 'Register',
     registerTitle: 'Create your account',
     registerDetail: 'It is free. Have a bill at hand.',
     fullName: 'Full name',
@@ -17,18 +16,15 @@ export const texts = defineTexts('auth', {
       '{{name}} already uses this address on this phone, and each profile needs its own. With most providers, the address below leads to the same mailbox.',
     useAddress: 'Use {{email}}',
 
-    verify: 'Verify e-mail',
     wrongAddress: 'Wrong address?',
     rightAddress: 'The right e-mail address',
     sendCode: 'Send code',
     cancel: 'Cancel',
     signIn: 'Sign in instead',
 
-    forgot: 'Forgot password',
     forgotTitle: 'Reset your password',
     forgotDetail: 'Enter the address that you sign in with, and we will send you a code.',
     useLink: 'The e-mails that we have already sent have a link in them. It works even now.',
-    reset: 'New password',
     sentIfKnown: 'If this address has an account, we sent it a code:',
     chooseTitle: 'Choose a new password',
     signsOut: 'Your other devices will be signed out.',
@@ -36,7 +32,6 @@ export const texts = defineTexts('auth', {
     askAgain: 'Ask for a new link',
   },
   hr: {
-    register: 'Registracija',
     registerTitle: 'Izradite korisnički račun',
     registerDetail: 'Besplatno je. Trebat će Vam račun za struju ili plin.',
     fullName: 'Ime i prezime',
@@ -51,18 +46,15 @@ export const texts = defineTexts('auth', {
       'Ovu adresu na ovom telefonu već ima {{name}}, a svaki profil treba svoju. Kod većine davatelja e-pošte donja adresa vodi u isti sandučić.',
     useAddress: 'Upotrijebi {{email}}',
 
-    verify: 'Potvrda e-adrese',
     wrongAddress: 'Pogrešna adresa?',
     rightAddress: 'Ispravna e-adresa',
     sendCode: 'Pošalji kod',
     cancel: 'Odustani',
     signIn: 'Idi na prijavu',
 
-    forgot: 'Zaboravljena lozinka',
     forgotTitle: 'Postavite novu lozinku',
     forgotDetail: 'Upišite adresu kojom se prijavljujete i poslat ćemo Vam kod.',
     useLink: 'Poveznica iz ranije poruke i dalje vrijedi.',
-    reset: 'Nova lozinka',
     sentIfKnown: 'Ako za ovu adresu postoji korisnički račun, na nju smo poslali kod:',
     chooseTitle: 'Odaberite novu lozinku',
     signsOut: 'Vaši će ostali uređaji biti odjavljeni.',

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { BillRow } from '../../entities/bill/BillRow';
 import { useMeterDetail } from '../../entities/meter/hooks';
 import { useTexts } from '../../shared/i18n/translate';
+import { FetchButton } from '../../shared/ui/FetchButton';
 import { List } from '../../shared/ui/List';
 import { EmptyState, QueryView } from '../../shared/ui/states';
-import { FetchButton } from './FetchButton';
 import { useAllBills } from './hooks';
 import { texts } from './texts';
 
@@ -25,8 +25,6 @@ function Bills({ meterId, detail: { bills, hasOlderBills } }) {
   );
   return (
     <List
-      // FlashList would put a new first row last in reading order.
-      key={bills[0]?.id}
       testID="bills"
       data={all.data ?? bills}
       renderItem={renderBill}

@@ -1,6 +1,6 @@
 import { billFileName } from '@utility-account/rules/billFile.js';
 import { endpoints } from '../../shared/api/endpoints';
-import { download } from '../../shared/profiles/hooks';
+import { download } from '../../shared/profiles/calls';
 
 export const fetchBills = async (client, meterId) =>
   (await client.get(endpoints.meterBills(meterId))).data.bills;

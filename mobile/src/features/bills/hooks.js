@@ -1,5 +1,5 @@
 import { useHome, useMeter, useMeterDetail } from '../../entities/meter/hooks';
-import { useRead, useShareFile } from '../../shared/profiles/hooks';
+import { useRead, useShareFile } from '../../shared/profiles/calls';
 import { fetchBills, fetchPdf } from './api';
 
 /**

@@ -7,10 +7,10 @@ import { Text } from '../../shared/ui/Text';
 import { TimelineView } from './TimelineView';
 
 /** A page about one meter's consumption: which meter it is, then `Content` with its timeline. */
-export function TimelinePage({ title, meterId, Content }) {
+export function TimelinePage({ meterId, Content }) {
   const kindName = useKindName();
   return (
-    <Page title={title} scroll={false}>
+    <Page scroll={false}>
       <QueryView query={useMeter(meterId)}>
         {(meter) => (
           <GestureArea>

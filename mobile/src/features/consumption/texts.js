@@ -22,7 +22,6 @@ export const texts = defineTexts('consumption', {
     high: 'High tariff',
     low: 'Low tariff',
     exported: 'Fed into the grid',
-    cost: 'Cost',
   },
   hr: {
     empty: 'Nema zabilježene potrošnje',
@@ -46,6 +45,5 @@ export const texts = defineTexts('consumption', {
     high: 'Viša tarifa',
     low: 'Niža tarifa',
     exported: 'Predano u mrežu',
-    cost: 'Trošak',
   },
 });

@@ -1,4 +1,4 @@
-import { useWrite } from '../../shared/profiles/hooks';
+import { useWrite } from '../../shared/profiles/calls';
 import { saveDelivery } from './api';
 
 export const useSaveDelivery = () => useWrite(saveDelivery).mutateAsync;

@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../shared/api/online';
 import { useTexts } from '../../shared/i18n/translate';
 import { space } from '../../shared/theme/palette';
-import { Button } from '../../shared/ui/Button';
-import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
+import { ConfirmButton } from '../../shared/ui/ConfirmButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { useRevoke } from './hooks';
 import { texts } from './texts';
 
 export function GuestRow({ meterId, guest: { id, email, state } }) {
   const t = useTexts(texts);
-  const [isAsked, setIsAsked] = useState(false);
   const { mutate, isPending } = useRevoke(meterId);
   return (
     <ListRow
@@ -20,26 +17,16 @@ export function GuestRow({ meterId, guest: { id, email, state } }) {
       title={email}
       detail={t(state)}
     >
-      <Button
-        variant="outlined"
+      <ConfirmButton
         danger
         label={t('revoke')}
         aria-label={t('revokeWhom', { email })}
         busy={isPending}
         disabled={!useOnline()}
-        onPress={() => setIsAsked(true)}
+        question={{ title: t('revokeTitle'), detail: t('revokeDetail', { email }) }}
+        onConfirm={() => mutate(id)}
         style={styles.revoke}
       />
-      {isAsked && (
-        <ConfirmDialog
-          title={t('revokeTitle')}
-          detail={t('revokeDetail', { email })}
-          confirmLabel={t('revoke')}
-          danger
-          onConfirm={() => (setIsAsked(false), mutate(id))}
-          onCancel={() => setIsAsked(false)}
-        />
-      )}
     </ListRow>
   );
 }

@@ -1,5 +1,5 @@
 import { useTexts } from '../../shared/i18n/translate';
-import { useRead, useWrite } from '../../shared/profiles/hooks';
+import { useRead, useWrite } from '../../shared/profiles/calls';
 import { useToast } from '../../shared/ui/Toast';
 import { fetchGuests, inviteGuest, revokeGuest } from './api';
 import { texts } from './texts';

@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('guests', {
   en: {
-    guests: 'Guests',
     none: 'No guests yet',
     tally: 'Guests: {{taken}} of {{most}}',
     active: 'Follows this contract',
@@ -22,7 +21,6 @@ export const texts = defineTexts('guests', {
     revoked: 'Access revoked',
   },
   hr: {
-    guests: 'Gosti',
     none: 'Još nema gostiju',
     tally: 'Gosti: {{taken}} od {{most}}',
     active: 'Prati ovaj ugovor',

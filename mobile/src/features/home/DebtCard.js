@@ -4,6 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
+import { layout } from '../../shared/theme/layout';
 import { radius, solid, space } from '../../shared/theme/palette';
 import { useToday } from '../../shared/today';
 import { Icon } from '../../shared/ui/Icon';
@@ -29,7 +30,7 @@ export function DebtCard({ openBills }) {
   return (
     <Touchable testID="open-bills" onPress={() => navigation.navigate('OpenBills')}>
       <LinearGradient colors={solid.gradient} end={{ x: 1, y: 1 }} style={styles.card}>
-        <View style={styles.total}>
+        <View style={layout.spread}>
           <Text variant="strong" style={styles.ink}>
             {t('totalDebt')}
           </Text>
@@ -51,13 +52,6 @@ export function DebtCard({ openBills }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.l, gap: space.xs, borderRadius: radius.card, backgroundColor: solid.blue },
-  total: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
   outlook: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   ink: { color: solid.ink },
   grow: { flex: 1 },

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { unreadCount } from '../../entities/message/reads';
 import { useHome } from '../../entities/meter/hooks';
-import { HEADER_INSET } from '../../shared/device/header';
 import { useTexts } from '../../shared/i18n/translate';
+import { useProfile } from '../../shared/profiles/hooks';
 import { IconButton } from '../../shared/ui/Button';
 import { texts } from './texts';
 
 export function HeaderActions() {
   const t = useTexts(texts);
   const navigation = useNavigation();
-  const count = useHome().data?.unreadMessages;
+  const count = unreadCount(useHome().data?.unreadMessages, useProfile());
   return (
     <View style={styles.row}>
       <IconButton
@@ -29,4 +30,4 @@ export function HeaderActions() {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', marginRight: HEADER_INSET } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -3,11 +3,12 @@ import { nextDueBill, overdueCents } from '@utility-account/rules/bills.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { BillStatus } from '../../entities/bill/BillStatus';
-import { isActive, KIND_LOOKS, useKindName } from '../../entities/meter/describe';
+import { isActive, KIND_LOOKS, labelOf, useKindName } from '../../entities/meter/describe';
 import { MeterStanding } from '../../entities/meter/MeterStanding';
 import { isTextLarge } from '../../shared/device/textSize';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
+import { layout } from '../../shared/theme/layout';
 import { space } from '../../shared/theme/palette';
 import { themedStyles } from '../../shared/theme/styles';
 import { useToday } from '../../shared/today';
@@ -20,10 +21,9 @@ import { texts } from './texts';
 function LastBill({ bill }) {
   const t = useTexts(texts);
   const format = useFormat();
-  const styles = useStyles();
   if (!bill) return <Text variant="detail">{t('noBills')}</Text>;
   return (
-    <View style={styles.bill}>
+    <View style={layout.spread}>
       <Text variant="detail">
         {t('lastBill')}{' '}
         <Text variant="strong" figures>
@@ -67,7 +67,7 @@ export const MeterCard = memo(function MeterCard({ meter, Trend }) {
         {!isTextLarge() && <RoundIcon name={icon} tone={tone} />}
         <View style={styles.words}>
           <Text variant="strong">{meter.address}</Text>
-          <Text variant="detail">{`${kindName(meter.kind)} • ${meter.code}`}</Text>
+          <Text variant="detail">{labelOf(meter, kindName)}</Text>
         </View>
       </View>
       <MeterStanding meter={meter} style={styles.standing} />
@@ -83,11 +83,4 @@ const useStyles = themedStyles((colors) => ({
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.m, marginBottom: 4 },
   words: { flex: 1, gap: 2 },
   standing: { alignSelf: 'flex-start' },
-  bill: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.xs,
-  },
 }));

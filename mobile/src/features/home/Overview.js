@@ -1,6 +1,7 @@
 import { ownOpenBills } from '@utility-account/rules/bills.js';
 import { useState } from 'react';
 import { isActive } from '../../entities/meter/describe';
+import { LinkFirst } from '../../entities/meter/LinkFirst';
 import { useTexts } from '../../shared/i18n/translate';
 import { useToday } from '../../shared/today';
 import { List } from '../../shared/ui/List';
@@ -10,7 +11,6 @@ import { Greeting } from './Greeting';
 import { HomeTiles } from './HomeTiles';
 import { InactiveToggle } from './InactiveToggle';
 import { MeterCard } from './MeterCard';
-import { NoMeters } from './NoMeters';
 import { texts } from './texts';
 
 /** Below more meters than this, the tiles would be too far to scroll to. */
@@ -50,7 +50,7 @@ export function Overview({ home: { meters, user }, Trend }) {
           {active.length > 0 && <Text variant="section">{t('myMeters')}</Text>}
         </>
       }
-      empty={<NoMeters />}
+      empty={<LinkFirst detail={t('noMetersDetail')} />}
       footer={meters.length > 0 && !tilesLead && <HomeTiles />}
     />
   );

@@ -1,9 +1,8 @@
 import { CodeForm } from '../../entities/code/CodeForm';
 import { CodeHeading } from '../../entities/code/CodeHeading';
+import { NeedsLinkCode } from '../../entities/code/linkCode';
 import { useTexts } from '../../shared/i18n/translate';
-import { Note } from '../../shared/ui/Note';
 import { useConfirmLink, useResendLinkCode } from './hooks';
-import { HaveLinkCode } from './LinkCodeForm';
 import { texts } from './texts';
 
 export function ConfirmLinkForm({ email }) {
@@ -12,9 +11,7 @@ export function ConfirmLinkForm({ email }) {
     <>
       <CodeHeading email={email} lead={t('sentToCustomer')} />
       <CodeForm confirm={useConfirmLink()} resend={useResendLinkCode()} />
-      <Note text={t('noAccess')}>
-        <HaveLinkCode />
-      </Note>
+      <NeedsLinkCode why={t('noAccess')} />
     </>
   );
 }

@@ -1,28 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { linkCodeSchema } from '@utility-account/rules/schemas/linking.js';
 import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
 import { useDraftForm } from '../../shared/form/useDraftForm';
 import { useTexts } from '../../shared/i18n/translate';
-import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Heading } from '../../shared/ui/Heading';
 import { DRAFTS, useLinkByCode } from './hooks';
 import { texts } from './texts';
-
-export function HaveLinkCode() {
-  const t = useTexts(texts);
-  const navigation = useNavigation();
-  return (
-    <Button
-      testID="have-link-code"
-      variant="link"
-      icon="key-outline"
-      label={t('haveCode')}
-      onPress={() => navigation.push('LinkMeter', { byCode: true })}
-    />
-  );
-}
 
 /** The code from the back office, for a customer whom no e-mail can prove. */
 export function LinkCodeForm() {

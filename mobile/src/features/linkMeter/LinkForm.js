@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { maskOib } from '@utility-account/rules/oib.js';
 import { linkSchema } from '@utility-account/rules/schemas/linking.js';
+import { HaveLinkCode } from '../../entities/code/linkCode';
 import { DemoPeople } from '../../entities/supplier/demo';
 import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
@@ -13,7 +14,6 @@ import { Heading } from '../../shared/ui/Heading';
 import { Text } from '../../shared/ui/Text';
 import { BillDrawing } from './BillDrawing';
 import { DRAFTS, useLink } from './hooks';
-import { HaveLinkCode } from './LinkCodeForm';
 import { texts } from './texts';
 
 function MismatchHint({ maskedOib }) {

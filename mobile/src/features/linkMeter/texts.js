@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('linkMeter', {
   en: {
-    title: 'Link meter',
     heading: 'Take out your bill',
     detail: 'Find these two numbers near its top.',
     bill: 'Bill',
@@ -28,11 +27,9 @@ export const texts = defineTexts('linkMeter', {
     linkAll: 'Link all {{number}}',
     notNow: 'Not now',
 
-    confirm: 'Confirm link',
     sentToCustomer: 'We sent a six-digit code to the address that we have for this customer:',
-    noAccess: 'Cannot read that mailbox? Contact us, and we will give you a link code.',
+    noAccess: 'Cannot read that mailbox?',
 
-    haveCode: 'I have a link code',
     codeHeading: 'Enter your link code',
     codeDetail: 'It is the code that we handed or posted to you, and it links all your meters.',
     linkCode: 'Link code',
@@ -40,7 +37,6 @@ export const texts = defineTexts('linkMeter', {
     linkByCode: 'Link my meters',
   },
   hr: {
-    title: 'Povezivanje brojila',
     heading: 'Uzmite svoj račun',
     detail: 'Pri vrhu potražite ova dva broja.',
     bill: 'Račun',
@@ -66,11 +62,9 @@ export const texts = defineTexts('linkMeter', {
     linkAll: 'Poveži sve ({{number}})',
     notNow: 'Ne sada',
 
-    confirm: 'Potvrda povezivanja',
     sentToCustomer: 'Poslali smo kod na adresu koju imamo za ovog kupca:',
-    noAccess: 'Nemate pristup tom sandučiću? Javite nam se i dat ćemo Vam kod za povezivanje.',
+    noAccess: 'Nemate pristup tom sandučiću?',
 
-    haveCode: 'Imam kod za povezivanje',
     codeHeading: 'Upišite kod za povezivanje',
     codeDetail: 'To je kod koji smo Vam uručili ili poslali poštom. Povezuje sva Vaša brojila.',
     linkCode: 'Kod za povezivanje',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { zagrebDay } from '@utility-account/rules/calendar.js';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
@@ -21,7 +20,7 @@ function MessageRow({ message: { id, kind, title, body, sentAt, readAt } }) {
   const t = useTexts(texts);
   const format = useFormat();
   const navigation = useNavigation();
-  const facts = [!readAt && t('unread'), t(kind), format.day(zagrebDay(sentAt))];
+  const facts = [!readAt && t('unread'), t(kind), format.dayOf(sentAt)];
   const summary = facts.filter(Boolean).join(' • ');
   return (
     <ListRow
@@ -52,8 +51,6 @@ export function MessageList() {
     <QueryView query={query}>
       {() => (
         <List
-          // FlashList would put a new top row last for screen readers.
-          key={messages[0]?.id}
           data={messages}
           renderItem={renderRow}
           onEndReached={() => canFetch && older.refetch()}

@@ -3,4 +3,4 @@ import { endpoints } from '../../shared/api/endpoints';
 export const fetchOlder = async (client, before) =>
   (await client.get(endpoints.messages, { params: { before } })).data;
 
-export const markRead = (client, id) => client.patch(endpoints.messages, { ids: [id] });
+export const markRead = (client, ids) => client.patch(endpoints.messages, { ids });

@@ -1,12 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useOnline } from '../../shared/api/online';
-import { useStage, useWrite } from '../../shared/profiles/hooks';
+import { changeUnsentReads, unsentReadsOf, withReads } from '../../entities/message/reads';
+import { useProfile, useStage } from '../../shared/profiles/hooks';
 import { clientOf } from '../../shared/profiles/refresh';
 import { useStored } from '../../shared/profiles/stored';
-import { fetchOlder, markRead } from './api';
-
-const OLDER = 'olderMessages';
+import { fetchOlder } from './api';
+import { OLDER_PAGES } from './useSendReads';
 
 const nextCursor = ({ messages, hasOlder }) => (hasOlder ? messages.at(-1).id : undefined);
 
@@ -21,14 +20,18 @@ export function useInbox() {
   const start = newest && nextCursor(newest);
   const { data, error, isFetching, isPaused, fetchNextPage } = useInfiniteQuery({
     // A new message moves the end of the newest page, and the older ones start again from there.
-    queryKey: [OLDER, start],
+    queryKey: [OLDER_PAGES, start],
     queryFn: ({ pageParam }) => fetchOlder(clientOf(userId), pageParam),
     initialPageParam: start,
     getNextPageParam: nextCursor,
     enabled: false,
   });
   const pages = useMemo(() => (newest ? [newest, ...(data?.pages ?? [])] : []), [newest, data]);
-  const messages = useMemo(() => pages.flatMap((page) => page.messages), [pages]);
+  const unsent = unsentReadsOf(useProfile());
+  const messages = useMemo(
+    () => pages.flatMap((page) => withReads(page, unsent).messages),
+    [pages, unsent],
+  );
   const hasOlder = Boolean(pages.at(-1)?.hasOlder);
   const canFetch = hasOlder && !error && !isFetching && !isPaused;
   const older = { error, isFetching, isPaused, refetch: fetchNextPage };
@@ -49,21 +52,9 @@ export function useMessage(messageId) {
   return hasOlder ? older : { data: null };
 }
 
-const withRead = (id) => (older) => {
-  const read = (each) => (each.id === id ? { ...each, readAt: new Date().toISOString() } : each);
-  const pages = older?.pages.map((page) => ({ ...page, messages: page.messages.map(read) }));
-  return older && { ...older, pages };
-};
-
-/** Marks an open message as read, as soon as there is a network. */
 export function useMarkRead({ id, readAt }) {
-  const { queryClient } = useStage();
-  const isOnline = useOnline();
-  const { mutate } = useWrite(markRead, {
-    // The refreshed snapshot covers the newest page only.
-    onSuccess: (answer, id) => queryClient.setQueriesData({ queryKey: [OLDER] }, withRead(id)),
-  });
+  const { userId } = useStage();
   useEffect(() => {
-    if (!readAt && isOnline) mutate(id);
-  }, [id, readAt, isOnline, mutate]);
+    if (!readAt) changeUnsentReads(userId, (ids) => [...new Set([...ids, id])]);
+  }, [userId, id, readAt]);
 }

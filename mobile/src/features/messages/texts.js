@@ -2,8 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('messages', {
   en: {
-    messages: 'Messages',
-    message: 'Message',
     unread: 'Unread',
     notice: 'Notice',
     offer: 'Offer',
@@ -14,8 +12,6 @@ export const texts = defineTexts('messages', {
     openBill: 'Open the bill',
   },
   hr: {
-    messages: 'Poruke',
-    message: 'Poruka',
     unread: 'Nepročitano',
     notice: 'Obavijest',
     offer: 'Ponuda',

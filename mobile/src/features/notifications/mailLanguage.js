@@ -1,4 +1,4 @@
-import { setProfileSetting } from '../../shared/profiles/hooks';
+import { setProfileSetting } from '../../shared/profiles/rows';
 import { clientOf } from '../../shared/profiles/refresh';
 import { findProfile, signedInProfiles } from '../../shared/profiles/store';
 import { tellLanguage } from './api';

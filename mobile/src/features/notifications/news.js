@@ -2,7 +2,7 @@ import { wantsKind } from '@utility-account/rules/messages.js';
 import { NotificationService } from '../../shared/device/notifications';
 import { translator } from '../../shared/i18n/translate';
 import { readEntry } from '../../shared/profiles/cache';
-import { setProfileSetting } from '../../shared/profiles/hooks';
+import { setProfileSetting } from '../../shared/profiles/rows';
 import { findProfile, profileName, storedProfiles } from '../../shared/profiles/store';
 import { texts } from './texts';
 

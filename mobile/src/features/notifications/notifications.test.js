@@ -5,9 +5,8 @@ import { formatDay } from '@utility-account/rules/format.js';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
-import { navigate, openApp, routeNames, settle } from '../../../testing/app';
+import { navigate, openApp, pressId, pressText, routeNames, settle } from '../../../testing/app';
 import { centre } from '../../../testing/notifications';
-import { press } from '../../../testing/profiles';
 import { standIn } from '../../../testing/standIn';
 import { removeProfile } from '../../shared/profiles/leave';
 import { navigationRef } from '../../shared/profiles/stage';
@@ -177,21 +176,25 @@ test('Settings hints at a denied permission, and each toggle stops its kind', as
   await start(ana);
   await navigate('Settings');
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await press(screen.getByText('Open phone settings'));
+  await pressText('Open phone settings');
   expect(openSettings).toHaveBeenCalled();
 
   centre.isGranted = true;
   await visit();
   expect(screen.queryByTestId('permission-hint')).toBeNull();
   expect([centre.waiting.size, centre.questions]).toEqual([60, 1]);
-  await press(screen.getByTestId('toggle-reminders'));
+  standIn.fail('serverError');
+  await pressId('toggle-reminders');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/“Reminders” was not changed/);
+  standIn.fail(null);
+  await pressId('toggle-reminders');
   expect(centre.waiting.size).toBe(0);
 
   for (const [toggle, left] of [
     ['offers', ['invoice']],
     ['newInvoice', []],
   ]) {
-    await press(screen.getByTestId(`toggle-${toggle}`));
+    await pressId(`toggle-${toggle}`);
     for (const kind of ['invoice', 'offer']) await send(ana, kind, kind);
     await visit();
     expect(titles()).toEqual(left);

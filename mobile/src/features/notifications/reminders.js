@@ -1,5 +1,4 @@
 import { debtCents, ownOpenBills } from '@utility-account/rules/bills.js';
-import { zagrebDay } from '@utility-account/rules/calendar.js';
 import { planReminders, reminderTime } from '@utility-account/rules/reminders.js';
 import { NotificationService } from '../../shared/device/notifications';
 import { formatter } from '../../shared/i18n/format';
@@ -19,7 +18,7 @@ function describeShare(day, bills) {
     total: bills.length,
     amount: format.money(debtCents(bills)),
     due: format.day(dueDate),
-    asOf: format.day(zagrebDay(owner.updatedAt)),
+    asOf: format.dayOf(owner.updatedAt),
   });
 }
 

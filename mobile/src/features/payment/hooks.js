@@ -1,6 +1,6 @@
 import { billFileName } from '@utility-account/rules/billFile.js';
 import { useRef } from 'react';
-import { useShareFile } from '../../shared/profiles/hooks';
+import { useShareFile } from '../../shared/profiles/calls';
 import { useToast } from '../../shared/ui/Toast';
 
 /** `share()` hands the Barcode that has `barcodeRef` to the share sheet, as a picture. */

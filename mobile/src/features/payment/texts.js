@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('payment', {
   en: {
-    title: 'Payment barcode',
     bill: 'Bill {{number}}',
     barcodeFor: 'Payment barcode for {{amount}}',
     howToPay: "Scan it with your bank's app, or share the image to that app on this phone.",
@@ -21,7 +20,6 @@ export const texts = defineTexts('payment', {
     notCopied: 'Copying did not work. Select the text instead.',
   },
   hr: {
-    title: 'Barkod za plaćanje',
     bill: 'Račun {{number}}',
     barcodeFor: 'Barkod za plaćanje iznosa {{amount}}',
     howToPay: 'Skenirajte ga aplikacijom svoje banke ili s njom podijelite sliku na ovom telefonu.',

@@ -5,7 +5,7 @@ import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
-import { renameProfile } from '../../shared/profiles/hooks';
+import { renameProfile } from '../../shared/profiles/rows';
 import { Card } from '../../shared/ui/Card';
 import { texts } from './texts';
 

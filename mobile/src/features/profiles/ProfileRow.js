@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { unreadCount } from '../../entities/message/reads';
 import { Avatar } from '../../entities/profile/Avatar';
 import { DiscardDialog } from '../../shared/form/LeaveGuard';
 import { useFormat } from '../../shared/i18n/format';
@@ -28,7 +29,8 @@ function Standing({ profile }) {
     );
   }
   if (!summary) return null;
-  const { dueCents, unreadMessages } = summary;
+  const { dueCents } = summary;
+  const unreadMessages = unreadCount(summary.unreadMessages, profile);
   return (
     <>
       <Text variant="label" figures tone={dueCents > 0 ? undefined : 'good'}>

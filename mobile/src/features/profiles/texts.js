@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('profiles', {
   en: {
-    title: 'Profiles',
     add: 'Add profile',
     addDetail: 'Add a family member’s profile. The others stay signed in.',
     due: '{{amount}} due',
@@ -14,13 +13,11 @@ export const texts = defineTexts('profiles', {
     manage: 'Manage {{name}}',
     orphanedLink:
       'That link is for a profile that is not on this phone. Add it, or choose another.',
-    manageTitle: 'Profile',
     nickname: 'Nickname',
     nicknameHint: 'Optional, such as “Mama”. It shows only on this phone.',
     save: 'Save',
   },
   hr: {
-    title: 'Profili',
     add: 'Dodaj profil',
     addDetail: 'Dodajte profil člana obitelji. Ostali profili ostaju prijavljeni.',
     due: 'Dug {{amount}}',
@@ -33,7 +30,6 @@ export const texts = defineTexts('profiles', {
     manage: 'Uredi profil {{name}}',
     orphanedLink:
       'Poveznica je za profil kojeg nema na ovom telefonu. Dodajte ga ili odaberite drugi.',
-    manageTitle: 'Profil',
     nickname: 'Nadimak',
     nicknameHint: 'Neobavezno, npr. „Mama”. Vidi se samo na ovom telefonu.',
     save: 'Spremi',

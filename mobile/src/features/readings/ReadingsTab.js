@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { canChange } from '../../entities/meter/describe';
 import { useMeterDetail } from '../../entities/meter/hooks';
-import { describeError } from '../../shared/api/errors';
 import { useOnline } from '../../shared/api/online';
 import { useTexts } from '../../shared/i18n/translate';
 import { useToday } from '../../shared/today';
 import { Button } from '../../shared/ui/Button';
+import { FetchButton } from '../../shared/ui/FetchButton';
 import { List } from '../../shared/ui/List';
-import { Note } from '../../shared/ui/Note';
 import { EmptyState, QueryView } from '../../shared/ui/states';
 import { useReadingHistory } from './hooks';
 import { ReadingCard } from './ReadingCard';
@@ -27,32 +26,24 @@ function SubmitButton({ meter }) {
   );
 }
 
-function ShowOlder({ query }) {
-  const t = useTexts(texts);
-  return (
-    <>
-      {query.error && <Note tone="bad" text={describeError(query.error)} />}
-      <Button
-        variant="outlined"
-        label={t('showOlder')}
-        busy={query.isFetching}
-        disabled={!useOnline()}
-        onPress={query.refetch}
-      />
-    </>
-  );
-}
-
 function History({ meter, detail }) {
   const t = useTexts(texts);
   const canSubmit = canChange(meter, useToday());
   const { readings, older } = useReadingHistory(meter.id, detail.readings);
+  const showOlder = (
+    <FetchButton
+      label={t('showOlder')}
+      busy={older.isFetching}
+      error={older.error}
+      onPress={older.refetch}
+    />
+  );
   return (
     <List
       data={readings}
       renderItem={({ item }) => <ReadingCard meter={meter} reading={item} />}
       header={canSubmit && <SubmitButton meter={meter} />}
-      footer={detail.hasOlderReadings && !older.data && <ShowOlder query={older} />}
+      footer={detail.hasOlderReadings && !older.data && showOlder}
       empty={
         <EmptyState
           icon="speedometer-outline"

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useRead, useWrite } from '../../shared/profiles/hooks';
+import { useRead, useWrite } from '../../shared/profiles/calls';
 import { fetchReadings, sendReading } from './api';
 
 export const useSendReading = () => useWrite(sendReading);

@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { NeedsLinkCode } from '../../entities/code/linkCode';
+import { LinkFirst } from '../../entities/meter/LinkFirst';
+import { SupplierContact } from '../../entities/supplier/SupplierContact';
 import { useTexts } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
-import { EmptyState, QueryView } from '../../shared/ui/states';
+import { QueryView } from '../../shared/ui/states';
 import { Text } from '../../shared/ui/Text';
 import { AddressForm } from './AddressForm';
 import { useRequests } from './hooks';
@@ -14,13 +16,21 @@ const describe = ({ street, houseNumber, postcode, city }) => (
   <Text>{`${street} ${houseNumber}, ${postcode} ${city}`}</Text>
 );
 
-function Changes({ requests, currentAddress }) {
+function Changes({ requests, currentAddress, needsLinkCode }) {
   const t = useTexts(texts);
   const [wantsAnother, setWantsAnother] = useState(false);
   const changes = requests.filter(({ type }) => type === 'addressChange');
   return (
     <>
-      <ListRow icon="home" title={t('currentAddress')} detail={currentAddress ?? t('noAddress')} />
+      {needsLinkCode ? (
+        <NeedsLinkCode why={t('addressHidden')} />
+      ) : (
+        <ListRow
+          icon="home"
+          title={t('currentAddress')}
+          detail={currentAddress ?? t('noAddress')}
+        />
+      )}
       <RequestHistory requests={changes} describe={describe}>
         {changes.some(isOpen) && !wantsAnother ? (
           <Button variant="link" label={t('another')} onPress={() => setWantsAnother(true)} />
@@ -28,6 +38,7 @@ function Changes({ requests, currentAddress }) {
           <AddressForm onSent={() => setWantsAnother(false)} />
         )}
       </RequestHistory>
+      {needsLinkCode && <SupplierContact />}
     </>
   );
 }
@@ -37,11 +48,6 @@ const Linked = () => <QueryView query={useRequests()}>{(data) => <Changes {...da
 /** The address is the supplier's customer's, so it takes a meter of one's own to change it. */
 export function AddressChange({ meters }) {
   const t = useTexts(texts);
-  const navigation = useNavigation();
   if (meters.some(({ role }) => role === 'holder')) return <Linked />;
-  return (
-    <EmptyState icon="home-outline" title={t('linkFirst')} detail={t('linkFirstDetail')}>
-      <Button label={t('linkMeter')} onPress={() => navigation.navigate('LinkMeter')} />
-    </EmptyState>
-  );
+  return <LinkFirst icon="home-outline" title={t('linkFirst')} detail={t('linkFirstDetail')} />;
 }

@@ -1,4 +1,4 @@
-import { zagrebDay } from '@utility-account/rules/calendar.js';
+import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
 import { Note } from '../../shared/ui/Note';
 import { StatusCard } from '../../shared/ui/StatusCard';
@@ -11,9 +11,15 @@ export const isOpen = ({ closedAt }) => closedAt === null;
 
 function RequestCard({ request, children }) {
   const t = useTexts(texts);
+  const format = useFormat();
   const { createdAt, state, note } = request;
   return (
-    <StatusCard testID="request" day={zagrebDay(createdAt)} status={t(state)} tone={TONES[state]}>
+    <StatusCard
+      testID="request"
+      title={format.dayOf(createdAt)}
+      status={t(state)}
+      tone={TONES[state]}
+    >
       {children}
       {note ? <Note tone="neutral" text={t('note', { note })} /> : null}
       {isOpen(request) && <Text variant="detail">{t('waiting')}</Text>}

@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { useTexts } from '../../shared/i18n/translate';
-import { useRead, useStage, useWrite } from '../../shared/profiles/hooks';
+import { useRead, useWrite } from '../../shared/profiles/calls';
+import { useStage } from '../../shared/profiles/hooks';
 import { useToast } from '../../shared/ui/Toast';
 import { fetchRequests, sendRequest } from './api';
 import { texts } from './texts';
 
 const queryKey = ['requests'];
 
-/** `{ requests, currentAddress }`, asked for anew on each visit, since people come for the answer. */
+/** `{ requests, currentAddress, needsLinkCode }`, new on each visit: people come for the answer. */
 export const useRequests = () => useRead(queryKey, fetchRequests, { staleTime: 0 });
 
 /** The same values get the same key, by which the server knows a retry. Edited ones get another. */

@@ -2,12 +2,12 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('requests', {
   en: {
-    changeAddress: 'Change address',
     currentAddress: 'Current address',
     noAddress: 'Your supplier has none on file',
+    addressHidden:
+      'You can send a new address, but your current one is hidden until we know that it is you.',
     linkFirst: 'Link a meter first',
     linkFirstDetail: 'That tells your supplier whose address to change.',
-    linkMeter: 'Link meter',
     newAddress: 'New address',
     street: 'Street',
     houseNumber: 'House number',
@@ -17,7 +17,6 @@ export const texts = defineTexts('requests', {
     filesHint: 'One or two files: JPEG, PNG or PDF, up to {{size}} MB each',
     another: 'Send another address',
 
-    transfer: 'Transfer ownership',
     transferEffect:
       'Once your supplier completes the transfer, this contract ends for you. Its bills stay in the app.',
     closed: 'Only the holder of an active contract can transfer it.',
@@ -40,12 +39,12 @@ export const texts = defineTexts('requests', {
     note: "Supplier's note: {{note}}",
   },
   hr: {
-    changeAddress: 'Promjena adrese',
     currentAddress: 'Trenutačna adresa',
     noAddress: 'Opskrbljivač je nema u evidenciji',
+    addressHidden:
+      'Novu adresu možete poslati, ali trenutačna je skrivena dok ne potvrdimo da ste to Vi.',
     linkFirst: 'Najprije povežite mjerno mjesto',
     linkFirstDetail: 'Tako opskrbljivač zna čiju adresu treba promijeniti.',
-    linkMeter: 'Poveži brojilo',
     newAddress: 'Nova adresa',
     street: 'Ulica',
     houseNumber: 'Kućni broj',
@@ -55,7 +54,6 @@ export const texts = defineTexts('requests', {
     filesHint: 'Jedna ili dvije datoteke: JPEG, PNG ili PDF, svaka do {{size}} MB',
     another: 'Pošalji drugu adresu',
 
-    transfer: 'Promjena kupca',
     transferEffect:
       'Kad opskrbljivač provede promjenu, ovaj ugovor za Vas završava. Računi ostaju u aplikaciji.',
     closed: 'Promjenu kupca može zatražiti samo nositelj aktivnog ugovora.',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { zagrebDay } from '@utility-account/rules/calendar.js';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../shared/api/online';
 import { useFormat } from '../../shared/i18n/format';
@@ -31,9 +30,7 @@ function DeviceRow({ session }) {
         <Pill tone="good" label={t('thisDevice')} style={styles.below} />
       ) : (
         <>
-          <Text variant="detail">
-            {t('lastUsed', { day: format.day(zagrebDay(session.lastUsedAt)) })}
-          </Text>
+          <Text variant="detail">{t('lastUsed', { day: format.dayOf(session.lastUsedAt) })}</Text>
           <Button
             testID="end-session"
             variant="outlined"

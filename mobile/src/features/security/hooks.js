@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { attemptParams } from '../../entities/code/attempt';
 import { useTexts } from '../../shared/i18n/translate';
-import { useRead, useWrite } from '../../shared/profiles/hooks';
+import { useRead, useWrite } from '../../shared/profiles/calls';
 import { useToast } from '../../shared/ui/Toast';
 import {
   changeEmail,

@@ -9,13 +9,11 @@ export const texts = defineTexts('security', {
     passwordChanged: 'Password changed',
     forgot: 'Forgot password?',
 
-    changeEmail: 'Change e-mail',
     currentEmail: 'You now sign in with {{email}}. We will tell that address of the change.',
     newEmail: 'New e-mail',
     sendCode: 'Send code',
     emailChanged: 'E-mail changed',
 
-    devices: 'Signed-in devices',
     unknownDevice: 'Unknown device',
     thisDevice: 'This device',
     since: 'Signed in {{moment}}',
@@ -33,13 +31,11 @@ export const texts = defineTexts('security', {
     passwordChanged: 'Lozinka je promijenjena',
     forgot: 'Zaboravili ste lozinku?',
 
-    changeEmail: 'Promjena e-adrese',
     currentEmail: 'Sada se prijavljujete adresom {{email}}. Na nju ćemo javiti o promjeni.',
     newEmail: 'Nova e-adresa',
     sendCode: 'Pošalji kod',
     emailChanged: 'E-adresa je promijenjena',
 
-    devices: 'Prijavljeni uređaji',
     unknownDevice: 'Nepoznat uređaj',
     thisDevice: 'Ovaj uređaj',
     since: 'Prijava {{moment}}',

@@ -1,12 +1,9 @@
-import { zagrebDay } from '@utility-account/rules/calendar.js';
-import { useState } from 'react';
 import { useHome } from '../../entities/meter/hooks';
 import { useOnline } from '../../shared/api/online';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
-import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
-import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
+import { ConfirmButton } from '../../shared/ui/ConfirmButton';
 import { Note } from '../../shared/ui/Note';
 import { Text } from '../../shared/ui/Text';
 import { useRequestDeletion } from './hooks';
@@ -14,31 +11,18 @@ import { texts } from './texts';
 
 function RequestButton({ name }) {
   const t = useTexts(texts);
-  const [isAsked, setIsAsked] = useState(false);
   const { mutate, isPending } = useRequestDeletion();
   return (
-    <>
-      <Button
-        testID="request-deletion"
-        variant="outlined"
-        danger
-        icon="trash-outline"
-        label={t('requestDeletion')}
-        busy={isPending}
-        disabled={!useOnline()}
-        onPress={() => setIsAsked(true)}
-      />
-      {isAsked && (
-        <ConfirmDialog
-          title={t('deletionTitle', { name })}
-          detail={t('deletionWarning')}
-          confirmLabel={t('requestDeletion')}
-          danger
-          onConfirm={() => (setIsAsked(false), mutate())}
-          onCancel={() => setIsAsked(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      testID="request-deletion"
+      danger
+      icon="trash-outline"
+      label={t('requestDeletion')}
+      busy={isPending}
+      disabled={!useOnline()}
+      question={{ title: t('deletionTitle', { name }), detail: t('deletionWarning') }}
+      onConfirm={mutate}
+    />
   );
 }
 
@@ -48,7 +32,7 @@ export function DeletionCard() {
   const user = useHome().data?.user;
   if (!user) return null;
 
-  const day = user.deletionRequestedAt && format.day(zagrebDay(user.deletionRequestedAt));
+  const day = user.deletionRequestedAt && format.dayOf(user.deletionRequestedAt);
   return (
     <Card title={t('yourData')}>
       <Text variant="detail">{t('deletionDetail')}</Text>

@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('settings', {
   en: {
-    settings: 'Settings',
     notifications: 'Notifications',
     newInvoice: 'New invoice',
     newInvoiceDetail: 'When a bill is issued',
@@ -10,6 +9,7 @@ export const texts = defineTexts('settings', {
     remindersDetail: 'Daily at 09:00, from five days before a bill is due until it is paid',
     offers: 'Offers',
     offersDetail: 'Special offers from your supplier',
+    notSaved: '“{{name}}” was not changed.',
     mayBeLate: 'While the app is closed, news of a bill or a payment can arrive late.',
     onlyWhileOpen: 'In a browser, notifications appear only while this page is open.',
     unasked: 'This phone shows no notifications from the app until you allow them.',
@@ -32,7 +32,6 @@ export const texts = defineTexts('settings', {
       'Deletion is pending, as you asked on {{day}}. You will get an e-mail when it is done.',
   },
   hr: {
-    settings: 'Postavke',
     notifications: 'Obavijesti',
     newInvoice: 'Novi račun',
     newInvoiceDetail: 'Kad je izdan račun',
@@ -40,6 +39,7 @@ export const texts = defineTexts('settings', {
     remindersDetail: 'Svaki dan u 09:00, od pet dana prije dospijeća do plaćanja računa',
     offers: 'Ponude',
     offersDetail: 'Posebne ponude Vašeg opskrbljivača',
+    notSaved: 'Postavka „{{name}}” nije promijenjena.',
     mayBeLate: 'Dok je aplikacija zatvorena, vijest o računu ili uplati može kasniti.',
     onlyWhileOpen: 'U pregledniku se obavijesti prikazuju samo dok je ova stranica otvorena.',
     unasked: 'Telefon neće prikazivati obavijesti aplikacije dok ih ne dopustite.',

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { zagrebDay } from '@utility-account/rules/calendar.js';
 import { ActivityIndicator } from 'react-native-paper';
+import { NeedsLinkCode } from '../../entities/code/linkCode';
+import { LinkFirst } from '../../entities/meter/LinkFirst';
 import { SupplierContact } from '../../entities/supplier/SupplierContact';
 import { useOnline } from '../../shared/api/online';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
-import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 import { EmptyState, QueryView } from '../../shared/ui/states';
@@ -22,7 +21,7 @@ function DocumentRow({ document }) {
       testID="solar-document"
       icon="document-text-outline"
       title={document.name}
-      detail={format.day(zagrebDay(document.createdAt))}
+      detail={format.dayOf(document.createdAt)}
       trailing={isPending ? <ActivityIndicator aria-hidden /> : undefined}
       aria-busy={isPending}
       disabled={!useOnline() || isPending}
@@ -51,29 +50,32 @@ function Project({ project: { milestones, notes, documents } }) {
   );
 }
 
-function NoProject({ isLinked }) {
+function WhyNoMore({ isLinked, needsLinkCode, projects }) {
   const t = useTexts(texts);
-  const navigation = useNavigation();
-  const reason = isLinked ? 'none' : 'unlinked';
+  if (!isLinked)
+    return <LinkFirst icon="sunny-outline" title={t('unlinked')} detail={t('unlinkedDetail')} />;
+  if (projects.length > 0 && !needsLinkCode) return null;
   return (
-    <EmptyState icon="sunny-outline" title={t(reason)} detail={t(`${reason}Detail`)}>
-      {isLinked ? (
-        <SupplierContact />
+    <>
+      {needsLinkCode ? (
+        <NeedsLinkCode why={t('hidden')} />
       ) : (
-        <Button label={t('linkMeter')} onPress={() => navigation.replace('LinkMeter')} />
+        <EmptyState icon="sunny-outline" title={t('none')} detail={t('noneDetail')} />
       )}
-    </EmptyState>
+      <SupplierContact />
+    </>
   );
 }
 
 export const Projects = () => (
   <QueryView query={useSolar()}>
-    {({ isLinked, projects }) =>
-      projects.length > 0 ? (
-        projects.map((project) => <Project key={project.id} project={project} />)
-      ) : (
-        <NoProject isLinked={isLinked} />
-      )
-    }
+    {(solar) => (
+      <>
+        {solar.projects.map((project) => (
+          <Project key={project.id} project={project} />
+        ))}
+        <WhyNoMore {...solar} />
+      </>
+    )}
   </QueryView>
 );

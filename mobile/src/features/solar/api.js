@@ -1,5 +1,5 @@
 import { endpoints } from '../../shared/api/endpoints';
-import { download } from '../../shared/profiles/hooks';
+import { download } from '../../shared/profiles/calls';
 
 export const fetchSolar = async (client) => (await client.get(endpoints.solar)).data;
 

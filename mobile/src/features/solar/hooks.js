@@ -1,4 +1,4 @@
-import { useRead, useShareFile } from '../../shared/profiles/hooks';
+import { useRead, useShareFile } from '../../shared/profiles/calls';
 import { useToast } from '../../shared/ui/Toast';
 import { fetchDocument, fetchSolar } from './api';
 

@@ -2,7 +2,6 @@ import { defineTexts } from '../../shared/i18n/translate';
 
 export const texts = defineTexts('solar', {
   en: {
-    title: 'Solar project',
     progress: 'Progress',
     contractSigned: 'Contract signed',
     design: 'Design',
@@ -17,12 +16,11 @@ export const texts = defineTexts('solar', {
     documents: 'Documents',
     none: 'No solar project',
     noneDetail: 'If your supplier builds a solar plant for you, its progress will appear here.',
+    hidden: 'If you have a solar project, it is hidden until we know that it is you.',
     unlinked: 'Link a meter first',
     unlinkedDetail: 'Your solar project appears once one of your own meters is linked.',
-    linkMeter: 'Link meter',
   },
   hr: {
-    title: 'Sunčana elektrana',
     progress: 'Tijek izgradnje',
     contractSigned: 'Potpis ugovora',
     design: 'Projektiranje',
@@ -37,8 +35,8 @@ export const texts = defineTexts('solar', {
     documents: 'Dokumenti',
     none: 'Nemate projekt sunčane elektrane',
     noneDetail: 'Ako Vam opskrbljivač gradi sunčanu elektranu, ovdje ćete pratiti tijek radova.',
+    hidden: 'Ako imate projekt sunčane elektrane, skriven je dok ne potvrdimo da ste to Vi.',
     unlinked: 'Najprije povežite brojilo',
     unlinkedDetail: 'Projekt će se prikazati kad povežete jedno od svojih brojila.',
-    linkMeter: 'Poveži brojilo',
   },
 });

@@ -1,12 +1,12 @@
-import axios from 'axios';
 import { API_ADDRESS } from '../config/apiAddress';
 import { currentLanguage } from '../i18n/language';
 import { ApiError } from './errors';
+import { send } from './http';
 
 const PATIENCE_MS = 15_000;
 
 /** An upload may take as long as it needs, but may stand still no longer than any other call. */
-function limitStalling(request) {
+function upload(request) {
   const controller = new AbortController();
   let timer;
   const restart = () => {
@@ -14,44 +14,47 @@ function limitStalling(request) {
     timer = setTimeout(() => controller.abort(), PATIENCE_MS);
   };
   restart();
-  Object.assign(request, {
-    timeout: 0,
-    signal: controller.signal,
-    onUploadProgress: restart,
-    onSettled: () => clearTimeout(timer),
-  });
+  const watched = { timeout: 0, signal: controller.signal, onUploadProgress: restart };
+  return send({ ...request, ...watched }).finally(() => clearTimeout(timer));
 }
 
 /**
- * An axios client with the rules for every call. A profile's client takes `readToken`, and
- * `onRefusedToken(token)` for a 401. Failures reject with an ApiError.
+ * Calls in the manner of axios, with the rules for every one. A profile's client takes `readToken`,
+ * and `onRefusedToken(token)` for a 401. A response has the `token` that it was asked with, and a
+ * failure rejects with an ApiError.
  */
 export function createClient({ readToken, onRefusedToken } = {}) {
-  const client = axios.create({ baseURL: API_ADDRESS, timeout: PATIENCE_MS });
-
-  client.interceptors.request.use(async (request) => {
-    request.headers.set('Accept-Language', currentLanguage());
-    request.token = await readToken?.();
-    if (request.token) request.headers.set('Authorization', `Bearer ${request.token}`);
-    if (request.data instanceof FormData) limitStalling(request);
-    return request;
-  });
-
-  client.interceptors.response.use(
-    (response) => {
-      response.config.onSettled?.();
-      return response;
-    },
-    async ({ config, response }) => {
-      config?.onSettled?.();
-      if (response?.status === 401) await onRefusedToken?.(config.token);
+  async function call(method, url, { headers, ...options } = {}) {
+    let token;
+    try {
+      token = await readToken?.();
+      const request = {
+        method,
+        url,
+        baseURL: API_ADDRESS,
+        timeout: PATIENCE_MS,
+        headers: {
+          ...headers,
+          'Accept-Language': currentLanguage(),
+          ...(token && { Authorization: `Bearer ${token}` }),
+        },
+        ...options,
+      };
+      return { ...(await (request.data instanceof FormData ? upload : send)(request)), token };
+    } catch ({ response }) {
+      if (response?.status === 401) await onRefusedToken?.(token);
       throw new ApiError(response);
-    },
-  );
-  return client;
+    }
+  }
+  const withBody = (method) => (url, data, options) => call(method, url, { data, ...options });
+  return {
+    get: (url, options) => call('get', url, options),
+    delete: (url) => call('delete', url),
+    post: withBody('post'),
+    put: withBody('put'),
+    patch: withBody('patch'),
+  };
 }
 
-let anonymous;
-
 /** For calls that belong to nobody yet, such as signing in. */
-export const publicClient = () => (anonymous ??= createClient());
+export const publicClient = createClient();

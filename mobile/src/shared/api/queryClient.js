@@ -1,5 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { MINUTE_MS } from '@utility-account/rules/calendar.js';
+
+// By default it waits for a timer, which shows a loading state for what is already in memory.
+notifyManager.setScheduler(queueMicrotask);
 
 export const createQueryClient = () =>
   new QueryClient({

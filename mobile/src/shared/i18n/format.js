@@ -18,6 +18,8 @@ export const formatter = (language = currentLanguage()) => ({
   day: (day) => formatDay(day, language),
   month: (month, options) => formatMonth(month, language, options),
   period: (from, to) => formatPeriod(from, to, language),
+  /** An instant, as the day in Zagreb. */
+  dayOf: (instant) => formatDay(zagrebDay(instant), language),
   /** An instant, as the day and time in Zagreb. */
   moment: (instant) => `${formatDay(zagrebDay(instant), language)} ${zagrebTime(instant)}`,
 });

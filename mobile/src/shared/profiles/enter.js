@@ -5,6 +5,7 @@ import { identityOf, newRow, saveRow, updateRow } from './rows';
 import { readSession, writeSession } from './sessions';
 import { navigationRef, raiseGate, raiseStage, signInRoute } from './stage';
 import { currentStage, findProfile, storedProfiles } from './store';
+import { readAhead } from './stored';
 import { inTurn } from './turns';
 
 // The ways in which a profile comes on screen.
@@ -25,11 +26,8 @@ export async function switchProfile(userId, above = []) {
     raiseGate({ expired: profile?.status === 'expired' && profile, above });
     return;
   }
-  raiseStage({
-    userId,
-    home,
-    routes: [{ name: 'Home' }, ...above],
-  });
+  raiseStage({ userId, home, routes: [{ name: 'Home' }, ...above] });
+  if (home) readAhead(currentStage(), home);
   // Later than every other profile's, even if the phone's clock has been set back.
   const lastUsedAt = () => Math.max(Date.now(), (storedProfiles()[0]?.lastUsedAt ?? 0) + 1);
   await inTurn(() => updateRow(userId, { lastUsedAt: lastUsedAt() }));

@@ -23,7 +23,7 @@ export const queueFarewell = ({ endSecret }) =>
 export async function sendFarewells() {
   try {
     for (const endSecret of await waiting()) {
-      await publicClient().post(endpoints.logout, { endSecret });
+      await publicClient.post(endpoints.logout, { endSecret });
       await inTurn(async () => keep((await waiting()).filter((each) => each !== endSecret)));
     }
   } catch {

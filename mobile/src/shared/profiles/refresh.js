@@ -60,7 +60,7 @@ export async function refreshProfile(userId) {
 
   const isKept = await inTurn(async () => {
     const isOvertaken = order < (lastKept.get(userId) ?? 0);
-    if (isOvertaken || (await readToken(userId)) !== response.config.token) return false;
+    if (isOvertaken || (await readToken(userId)) !== response.token) return false;
     lastKept.set(userId, order);
     await keep(userId, response);
     return true;

@@ -2,6 +2,7 @@ import { deleteStored, readStored, storedKeys, writeStored } from '../device/sto
 import { dropEveryCache } from './cache';
 import { readSession, sessionRefOf } from './sessions';
 import { findProfile, setProfile, storedProfiles } from './store';
+import { inTurn } from './turns';
 
 // One key a profile, so that neither damage nor a second browser tab can take the others along.
 export const ROW_PREFIX = 'profile.1.';
@@ -61,3 +62,15 @@ export async function deleteRow(userId) {
   setProfile(userId, null);
   await deleteStored([ROW_PREFIX + userId]);
 }
+
+export const renameProfile = (userId, nickname) => inTurn(() => updateRow(userId, { nickname }));
+
+/** `change` makes a setting's new value from its present one. */
+export const changeProfileSetting = (userId, name, change) =>
+  inTurn(() => {
+    const settings = findProfile(userId)?.settings;
+    return updateRow(userId, { settings: { ...settings, [name]: change(settings?.[name]) } });
+  });
+
+export const setProfileSetting = (userId, name, value) =>
+  changeProfileSetting(userId, name, () => value);

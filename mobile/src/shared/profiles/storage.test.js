@@ -1,11 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { navigate, openApp, restartApp, routeNames, setOnline, settle } from '../../../testing/app';
+import {
+  navigate,
+  openApp,
+  pressId,
+  pressText,
+  restartApp,
+  routeNames,
+  setOnline,
+  settle,
+} from '../../../testing/app';
 import { phone, secureStore } from '../../../testing/phone';
 import {
   people,
   plainStorage,
-  press,
   rendered,
   secureStorage,
   snapshotOf,
@@ -44,8 +52,8 @@ describe('leaving', () => {
     await setOnline(false);
     await navigate('ManageProfile', { userId: ana.user.id });
 
-    await press(screen.getByTestId('sign-out'));
-    await press(screen.getByTestId('dialog-confirm'));
+    await pressId('sign-out');
+    await pressId('dialog-confirm');
 
     expect(routeNames()).toEqual(['Profiles']);
     expect(screen.getAllByTestId('profile-row')[0]).toHaveTextContent(/Ana Testić.*Sign in again/);
@@ -112,7 +120,7 @@ describe('damage', () => {
     reported.mockRestore();
 
     expect(routeNames()).toEqual(['Profiles']);
-    await press(screen.getByText(ana.fullName));
+    await pressText(ana.fullName);
     expect(rendered()).toContain(ana.address);
   });
 

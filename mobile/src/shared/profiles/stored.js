@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { afterPaint } from '../afterPaint';
+import { meterEntry } from './budget';
 import { readEntry } from './cache';
 import { useStage } from './hooks';
 import { refreshProfile } from './refresh';
 import { GATHERED_KEY, storedKey } from './stage';
-import { summaryOf } from './store';
+import { currentStage, summaryOf } from './store';
 
 const SYNC_KEY = ['snapshot'];
 
@@ -68,16 +69,34 @@ export function useStored(name, select) {
   return { data: isSuccess ? null : undefined, error, isPaused, refetch };
 }
 
+const readInto = (stage) => (name) => stage.queryClient.ensureQueryData(entryQuery(stage, name));
+
 /** Several entries' values, each null when missing; undefined while they are being read. */
 export function useStoredMany(names) {
   const stage = useStage();
-  const read = (name) => stage.queryClient.ensureQueryData(entryQuery(stage, name));
+  function fromMemory() {
+    const values = names.map((name) => stage.queryClient.getQueryData(storedKey(name)));
+    return values.includes(undefined) ? undefined : values;
+  }
   // One observer for all of them: one each made a screen of 200 meters slow.
   return useQuery({
     queryKey: [...GATHERED_KEY, names],
-    queryFn: () => Promise.all(names.map(read)),
+    queryFn: () => Promise.all(names.map(readInto(stage))),
+    initialData: fromMemory,
     networkMode: 'always',
     staleTime: Infinity,
     structuralSharing: false,
   }).data;
+}
+
+const READ_AT_ONCE = 10;
+
+/** Brings a profile's entries into memory between frames, so that no tap waits for storage. */
+export async function readAhead(stage, { meters }) {
+  const names = ['inbox', ...meters.map(({ id }) => meterEntry(id))];
+  while (names.length > 0) {
+    await afterPaint();
+    if (currentStage() !== stage) return;
+    await Promise.all(names.splice(0, READ_AT_ONCE).map(readInto(stage)));
+  }
 }

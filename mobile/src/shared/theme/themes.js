@@ -49,7 +49,6 @@ export function createTheme(scheme) {
     dark,
     roundness: 2,
     colors: paperColors(colors),
-    palette: colors,
     navigation: {
       ...(dark ? DarkTheme : DefaultTheme),
       colors: {

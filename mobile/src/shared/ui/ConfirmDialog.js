@@ -12,7 +12,7 @@ import { Text } from './Text';
  * since that keeps the focus inside and answers Escape and Android's back button.
  */
 export function ConfirmDialog(props) {
-  const { title, detail, confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel } = props;
+  const { title, detail, confirmLabel, cancelLabel, danger, onConfirm, onCancel } = props;
   const t = useTexts(texts);
   const styles = useStyles();
   const { backdrop } = useTheme().colors;
@@ -27,7 +27,6 @@ export function ConfirmDialog(props) {
               testID="dialog-confirm"
               label={confirmLabel}
               danger={danger}
-              busy={busy}
               onPress={onConfirm}
             />
             <Button

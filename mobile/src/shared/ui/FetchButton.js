@@ -1,13 +1,13 @@
-import { describeError } from '../../shared/api/errors';
-import { useOnline } from '../../shared/api/online';
-import { useTexts } from '../../shared/i18n/translate';
-import { texts as sharedTexts } from '../../shared/texts';
-import { Button } from '../../shared/ui/Button';
-import { Note } from '../../shared/ui/Note';
+import { describeError } from '../api/errors';
+import { useOnline } from '../api/online';
+import { useTexts } from '../i18n/translate';
+import { texts } from '../texts';
+import { Button } from './Button';
+import { Note } from './Note';
 
 /** A button for what only the server has: disabled offline, and a retry under its `error`. */
 export function FetchButton({ label, error, busy, ...props }) {
-  const t = useTexts(sharedTexts);
+  const t = useTexts(texts);
   const hasFailed = Boolean(error) && !busy;
   return (
     <>

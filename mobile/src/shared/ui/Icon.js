@@ -1,28 +1,34 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { StyleSheet, Text, View } from 'react-native';
+import { ICON_FONT } from '../device/iconFont';
 import { radius } from '../theme/palette';
 import { useColors } from '../theme/styles';
 
-/** The box keeps its size while the font loads. */
-function Glyph({ name, size, color, box, style }) {
+/**
+ * An Ionicons glyph. It is decoration: the control around it carries the label. The library's own
+ * component would check its font at every mount, and take up no room until that has loaded.
+ */
+export function Icon({ name, size = 22, color, tone }) {
+  const colors = useColors();
+  const ink = color ?? (tone ? colors.tones[tone].ink : colors.muted);
+  const look = { color: ink, fontSize: size, lineHeight: size, width: size };
   return (
-    <View aria-hidden style={[styles.box, { width: box, height: box }, style]}>
-      <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, look]}>
+      {String.fromCodePoint(codePoints[name])}
+    </Text>
+  );
+}
+
+export function RoundIcon({ name, tone = 'info', size = 50 }) {
+  const { ground } = useColors().tones[tone];
+  return (
+    <View style={[styles.round, { width: size, height: size, backgroundColor: ground }]}>
+      <Icon name={name} size={Math.round(size * 0.48)} tone={tone} />
     </View>
   );
 }
 
-/** An Ionicons glyph. It is decoration: the control around it carries the label. */
-export function Icon({ name, size = 22, color, tone }) {
-  const colors = useColors();
-  const ink = color ?? (tone ? colors.tones[tone].ink : colors.muted);
-  return <Glyph name={name} size={size} color={ink} box={size} />;
-}
-
-export function RoundIcon({ name, tone = 'info', size = 50 }) {
-  const { ink, ground } = useColors().tones[tone];
-  const round = { borderRadius: radius.round, backgroundColor: ground };
-  return <Glyph name={name} size={Math.round(size * 0.48)} color={ink} box={size} style={round} />;
-}
-
-const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: ICON_FONT, textAlign: 'center', userSelect: 'none' },
+  round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardScroll } from '../device/KeyboardScroll';
@@ -24,15 +23,11 @@ export function Scroll({ children, ...props }) {
 const FocusedBanner = (props) => useIsFocused() && <ConnectionBanner {...props} />;
 
 /**
- * Every screen's frame: the header's `title`, the connection banner, and a `Scroll`. Pass
- * `scroll={false}` when the children bring a `List` or a `Scroll` of their own. Opening a page
- * refreshes a profile whose data has gone stale, unless `refreshes` is false.
+ * Every screen's frame: the connection banner and a `Scroll`. Pass `scroll={false}` when the
+ * children bring a `List` or a `Scroll` of their own. Opening a page refreshes a profile whose
+ * data has gone stale, unless `refreshes` is false.
  */
-export function Page({ title, scroll = true, refreshes = true, children }) {
-  const navigation = useNavigation();
-  useLayoutEffect(() => {
-    if (title !== undefined) navigation.setOptions({ title });
-  }, [navigation, title]);
+export function Page({ scroll = true, refreshes = true, children }) {
   return (
     <View style={styles.page}>
       <FocusedBanner refreshes={refreshes} />

@@ -1,27 +1,17 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { View } from 'react-native';
 import { describeError } from '../api/errors';
 import { useTexts } from '../i18n/translate';
 import { texts } from '../texts';
-import { space } from '../theme/palette';
+import { layout } from '../theme/layout';
 import { Button } from './Button';
 import { RoundIcon } from './Icon';
+import { Loading } from './Loading';
 import { Text } from './Text';
-
-export function Loading() {
-  const t = useTexts(texts);
-  return (
-    <View style={styles.state}>
-      <ActivityIndicator size="large" aria-label={t('loading')} />
-      <Text tone="muted">{t('loading')}</Text>
-    </View>
-  );
-}
 
 /** A large icon and a sentence, with children for what to do next. */
 export function EmptyState({ icon, tone, title, detail, children }) {
   return (
-    <View style={styles.state}>
+    <View style={layout.notice}>
       <RoundIcon name={icon} tone={tone} size={80} />
       <Text variant="strong" center>
         {title}
@@ -50,11 +40,8 @@ export function QueryView({ query, children }) {
       </EmptyState>
     );
   }
-  if (query.data === null)
+  if (query.data === null) {
     return <EmptyState icon="help-outline" tone="neutral" title={t('gone')} />;
+  }
   return <Loading />;
 }
-
-const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: space.m, padding: space.xl },
-});

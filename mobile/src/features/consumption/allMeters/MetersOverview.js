@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { allBills, totalsByKind } from '@utility-account/rules/consumption/allMeters.js';
 import { useMemo, useState } from 'react';
 import { BillRow } from '../../../entities/bill/BillRow';
 import { useMeterDetails } from '../../../entities/meter/hooks';
+import { LinkFirst } from '../../../entities/meter/LinkFirst';
 import { useAfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { useToday } from '../../../shared/today';
-import { Button } from '../../../shared/ui/Button';
 import { List } from '../../../shared/ui/List';
+import { Loading } from '../../../shared/ui/Loading';
 import { Note } from '../../../shared/ui/Note';
 import { Segments } from '../../../shared/ui/Segments';
-import { EmptyState, Loading } from '../../../shared/ui/states';
+import { EmptyState } from '../../../shared/ui/states';
 import { KindTotal } from './KindTotal';
 import { MeterTotal } from './MeterTotal';
 import { texts } from './texts';
@@ -72,15 +72,7 @@ function Lists({ meters, details }) {
 
 /** Electricity and gas totalled apart, then every meter, or every bill, from what the phone holds. */
 export function MetersOverview({ meters }) {
-  const t = useTexts(texts);
-  const navigation = useNavigation();
   const details = useMeterDetails(meters);
-  if (meters.length === 0) {
-    return (
-      <EmptyState icon="speedometer-outline" title={t('noMeters')}>
-        <Button label={t('linkMeter')} onPress={() => navigation.navigate('LinkMeter')} />
-      </EmptyState>
-    );
-  }
+  if (meters.length === 0) return <LinkFirst />;
   return details ? <Lists meters={meters} details={details} /> : <Loading />;
 }

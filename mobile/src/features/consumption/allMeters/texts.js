@@ -2,9 +2,6 @@ import { defineTexts } from '../../../shared/i18n/translate';
 
 export const texts = defineTexts('allMeters', {
   en: {
-    title: 'All meters',
-    noMeters: 'No meters yet',
-    linkMeter: 'Link meter',
     meterCount_one: '{{count}} meter',
     meterCount_other: '{{count}} meters',
     likeForLike: 'In comparable months: {{now}} against {{before}} a year earlier',
@@ -17,9 +14,6 @@ export const texts = defineTexts('allMeters', {
     notStored: 'Some meters have not loaded yet, so the totals and bills leave them out.',
   },
   hr: {
-    title: 'Sva brojila',
-    noMeters: 'Još nemate brojila',
-    linkMeter: 'Poveži brojilo',
     meterCount_one: '{{count}} brojilo',
     meterCount_few: '{{count}} brojila',
     meterCount_other: '{{count}} brojila',

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../../shared/i18n/translate';
 import { useProfileSetting } from '../../../shared/profiles/hooks';
+import { layout } from '../../../shared/theme/layout';
 import { space } from '../../../shared/theme/palette';
 import { Card } from '../../../shared/ui/Card';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
@@ -53,7 +54,7 @@ export function MonthsCard({ meter, slots, wording, children }) {
   const total = totalOf(slots);
   return (
     <Card style={styles.card}>
-      <View style={styles.top}>
+      <View style={layout.spread}>
         <View style={styles.range}>
           <Text variant="strong" testID="consumption-range">
             {wording.range(slots[0].month, slots.at(-1).month)}
@@ -82,11 +83,4 @@ export function MonthsCard({ meter, slots, wording, children }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.m, paddingVertical: space.m, gap: space.s },
   range: { maxWidth: '100%' },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 4,
-  },
 });

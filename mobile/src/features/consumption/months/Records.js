@@ -7,7 +7,7 @@ import {
 } from '@utility-account/rules/consumption/figures.js';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../../shared/i18n/translate';
-import { space } from '../../../shared/theme/palette';
+import { layout } from '../../../shared/theme/layout';
 import { Card } from '../../../shared/ui/Card';
 import { Text } from '../../../shared/ui/Text';
 import { texts as common } from '../texts';
@@ -15,7 +15,7 @@ import { texts } from './texts';
 
 function Record({ label, value, detail, testID }) {
   return (
-    <View accessible testID={testID} style={styles.record}>
+    <View accessible testID={testID} style={layout.spread}>
       <View style={styles.words}>
         <Text>{label}</Text>
         {detail && <Text variant="detail">{detail}</Text>}
@@ -61,12 +61,5 @@ export function Records({ slots, wording }) {
 }
 
 const styles = StyleSheet.create({
-  record: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
   words: { maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { LANGUAGES } from '@utility-account/rules/languages.js';
 import { View } from 'react-native';
 import { useLanguage } from '../../../shared/i18n/language';
 import { translator, useTexts } from '../../../shared/i18n/translate';
-import { useShareFile } from '../../../shared/profiles/hooks';
+import { useShareFile } from '../../../shared/profiles/calls';
 import { Button } from '../../../shared/ui/Button';
 import { Note } from '../../../shared/ui/Note';
 import { texts } from './texts';

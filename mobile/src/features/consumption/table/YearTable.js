@@ -4,6 +4,7 @@ import { monthName } from '@utility-account/rules/format.js';
 import { View } from 'react-native';
 import { useFormat } from '../../../shared/i18n/format';
 import { useTexts } from '../../../shared/i18n/translate';
+import { layout } from '../../../shared/theme/layout';
 import { space } from '../../../shared/theme/palette';
 import { themedStyles } from '../../../shared/theme/styles';
 import { Card } from '../../../shared/ui/Card';
@@ -73,7 +74,7 @@ export function YearTable({ year, slots, decimals, wording }) {
   const headings = [wording.sign, year, year - 1, t('change')];
   return (
     <Card style={styles.card}>
-      <View style={styles.top}>
+      <View style={layout.spread}>
         <Text variant="section">{year}</Text>
         <Text variant="strong" figures>
           {wording.total(totalOf(slots))}
@@ -102,12 +103,6 @@ export function YearTable({ year, slots, decimals, wording }) {
 
 const useStyles = themedStyles((colors) => ({
   card: { paddingHorizontal: space.m, paddingBottom: space.xs, gap: 0 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

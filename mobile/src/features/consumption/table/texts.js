@@ -2,7 +2,6 @@ import { defineTexts } from '../../../shared/i18n/translate';
 
 export const texts = defineTexts('consumptionTable', {
   en: {
-    title: 'Table',
     change: 'Change',
     export: 'Export CSV',
     exportOther: 'Export for Croatian Excel',
@@ -10,7 +9,6 @@ export const texts = defineTexts('consumptionTable', {
     fileName: 'consumption',
   },
   hr: {
-    title: 'Tablica',
     change: 'Promjena',
     export: 'Izvezi CSV',
     exportOther: 'Izvezi za engleski Excel',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../../shared/i18n/translate';
+import { layout } from '../../../shared/theme/layout';
 import { radius, space } from '../../../shared/theme/palette';
 import { Card } from '../../../shared/ui/Card';
 import { Text } from '../../../shared/ui/Text';
@@ -15,7 +16,7 @@ function YearTotal({
   const t = useTexts(texts);
   return (
     <View accessible testID="year-total" style={styles.year}>
-      <View style={styles.line}>
+      <View style={layout.spread}>
         <Text variant="strong">{t('year', { year })}</Text>
         <Text variant="strong" figures>
           {wording.amount(total)}
@@ -53,12 +54,6 @@ export function YearTotals({ years, wording }) {
 const styles = StyleSheet.create({
   card: { gap: space.l },
   year: { gap: 4 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
   bar: { height: space.s, minWidth: 2, borderRadius: radius.round },
   change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
 });

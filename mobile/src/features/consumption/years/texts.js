@@ -2,7 +2,6 @@ import { defineTexts } from '../../../shared/i18n/translate';
 
 export const texts = defineTexts('consumptionYears', {
   en: {
-    title: 'Years',
     year: '{{year}}',
     soFar: 'This year so far',
     against: 'Against {{before}} in the same months of {{year}}',
@@ -20,7 +19,6 @@ export const texts = defineTexts('consumptionYears', {
       '{{soFar}} used in whole months so far; the rest follows your own seasons last year.',
   },
   hr: {
-    title: 'Godine',
     year: '{{year}}.',
     soFar: 'Ove godine do sada',
     against: 'U odnosu na {{before}} u istim mjesecima {{year}}.',
