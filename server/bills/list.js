@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { billStatus } from '#rules/bills.js';
 import { packRows, unpackRows } from '../db/packed.js';
-import { param, prepared } from '../db/prepared.js';
 import { authorize, contractFinder } from '../meters/access.js';
+import { oldestFirst } from './payments.js';
 import { billsNewestFirst } from './summaries.js';
 
 const RECENT_BILLS = 36;
@@ -17,10 +17,7 @@ const FIELDS = [
 
 /** A row for each payment, and one for a bill that has none. */
 export function billColumns(ctx) {
-  const rows = billsNewestFirst(ctx)
-    .leftJoin('payments', 'payments.billId', 'bills.id')
-    .orderBy('paidAt')
-    .orderBy('payments.id');
+  const rows = billsNewestFirst(ctx).leftJoin('payments', 'payments.billId', 'bills.id');
   return [packRows(ctx, rows, FIELDS).as('bills')];
 }
 
@@ -49,6 +46,7 @@ function showBills(contract, today) {
     const { paymentCents: amountCents, paidAt } = row;
     if (paidAt) bills.at(-1).payments.push({ amountCents, paidAt });
   }
+  for (const { payments } of bills) payments.sort(oldestFirst);
   return bills;
 }
 
@@ -62,17 +60,4 @@ export function recentBills(contract, today) {
   const bills = showBills(contract, today);
   const kept = bills.filter((bill, index) => index < RECENT_BILLS || bill.status !== 'paid');
   return { bills: kept, hasOlderBills: kept.length < bills.length };
-}
-
-const selectNewestPayment = prepared(({ db }) =>
-  db
-    .selectFrom('payments')
-    .select((eb) => eb.fn.max('paidAt').as('day'))
-    .where('paidAt', '<=', param('today')),
-);
-
-/** The day of the newest payment that the supplier has published for anyone. */
-export async function paymentsRecordedThrough(ctx) {
-  const [{ day }] = await selectNewestPayment(ctx, { today: ctx.clock.today() });
-  return day;
 }

@@ -10,7 +10,8 @@ test('bills come newest first, each with its payments oldest first', async (t) =
   const [meter, unbilled] = ana.meters;
   const payments = [
     { amountCents: 3000, paidAt: '2026-11-05' },
-    { amountCents: -3000, paidAt: '2026-11-08' },
+    { amountCents: 4000, paidAt: '2026-11-08' },
+    { amountCents: -4000, paidAt: '2026-11-08' },
   ];
   const rows = payments.map((each, n) => ({ ...each, id: `P${9 - n}`, billId: meter.bills[1].id }));
   await api.ctx.db.insertInto('payments').values(rows.toReversed()).execute();

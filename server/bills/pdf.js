@@ -1,6 +1,6 @@
 import { billFileName } from '#rules/billFile.js';
 import { loadFile } from '../files/store.js';
-import { paymentsRecordedThrough } from './list.js';
+import { paymentsOf, paymentsRecordedThrough } from './payments.js';
 
 /** A bill with what its summary prints of the contract, the metering point and the customer. */
 export const findBill = ({ db }, id) =>
@@ -14,15 +14,6 @@ export const findBill = ({ db }, id) =>
     .select(['code', 'kind', 'address'])
     .where('bills.id', '=', id)
     .executeTakeFirst();
-
-const paymentsOf = ({ db }, billId) =>
-  db
-    .selectFrom('payments')
-    .select(['amountCents', 'paidAt'])
-    .where('billId', '=', billId)
-    .orderBy('paidAt')
-    .orderBy('id')
-    .execute();
 
 async function summarize(ctx, bill, language) {
   // pdfkit is slow to load, and a supplier with bills of its own never needs it.

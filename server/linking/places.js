@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { lock } from '../db/write.js';
-import { showMeters, withBillSummary } from '../meters/overview.js';
+import { meterFinder, showMeters } from '../meters/overview.js';
 
 // A place is one customer at one metering point, `{ customerId, meteringPointId }`: what is linked.
 
@@ -38,7 +38,7 @@ export async function addLink({ db, clock }, user, { customerId, meteringPointId
 /** The API's meters at these places. At each, the newest contract comes first. */
 export async function metersAt(ctx, user, places) {
   const points = places.map(({ meteringPointId }) => meteringPointId);
-  const contracts = await withBillSummary.at(ctx, user, points);
+  const contracts = await meterFinder.at(ctx, user, points);
   const held = contracts.filter(({ role }) => role === 'holder');
   return showMeters(held, ctx.clock.today());
 }

@@ -52,9 +52,16 @@ const grantedContracts = (db) =>
     .selectFrom(grants(db, param('userId')))
     .innerJoin('contracts', 'contracts.id', 'grants.contractId')
     .innerJoin('meteringPoints', 'meteringPoints.id', 'contracts.meteringPointId')
-    .innerJoin('customers', 'customers.id', 'contracts.customerId')
-    .selectAll('contracts')
-    .select(['role', 'linkId', 'code', 'kind', 'registers', 'address', 'fullName as holderName']);
+    .select([
+      'contracts.id',
+      'role',
+      'linkId',
+      'customerId',
+      'meteringPointId',
+      'kind',
+      'registers',
+    ])
+    .select(['startDate', 'endDate', 'transferredOn']);
 
 /** Drops what a guest may no longer see, and a guest's view of a contract that they hold. */
 function inForce(rows, today) {
@@ -65,10 +72,10 @@ function inForce(rows, today) {
 }
 
 /**
- * Finds the contracts that a user holds or follows, each with its metering point, the user's `role`
- * and its `state` today: `all` of them, `one` by its id, or those `at` some metering points.
- * Each of `details` is `(ctx) => subqueries` on the table `contracts`, such as for its bills, which
- * then come in the same one trip to the database.
+ * Finds the contracts that a user holds or follows, each with the user's `role` and its `state`
+ * today: `all` of them, `one` by its id, or those `at` some metering points. Each of `details` is
+ * `(ctx) => columns`, of `contracts` and `meteringPoints` or subqueries on them, such as for the
+ * bills, which then come in the same one trip to the database.
  */
 export function contractFinder(...details) {
   function finder(narrow) {

@@ -4,7 +4,17 @@ import { billSummaryColumns, showBillSummary } from '../bills/summaries.js';
 import { countUnread } from '../messages/inbox.js';
 import { contractFinder } from './access.js';
 
-export const withBillSummary = contractFinder(billSummaryColumns);
+export const meterColumns = (ctx) => [
+  ...['number', 'tariff', 'delivery', 'chosenDelivery', 'deliveryEmail', 'code', 'address'],
+  ctx.db
+    .selectFrom('customers')
+    .select('fullName')
+    .whereRef('customers.id', '=', 'contracts.customerId')
+    .as('holderName'),
+  ...billSummaryColumns(ctx),
+];
+
+export const meterFinder = contractFinder(meterColumns);
 
 function showContract(contract) {
   const { id, number, tariff, startDate, state, role } = contract;
@@ -49,7 +59,7 @@ const byPlace = (a, b) =>
   collator.compare(a.code, b.code) ||
   collator.compare(b.startDate, a.startDate);
 
-/** Contracts with `billSummaryColumns`, as the API's meters. */
+/** Contracts with `meterColumns`, as the API's meters. */
 export const showMeters = (contracts, today) =>
   contracts.toSorted(byPlace).map((each) => showMeter(each, showBillSummary(each, today)));
 
@@ -61,7 +71,7 @@ export function showOverview(contracts, unreadMessages, today) {
 /** What Home shows. */
 export async function overview(ctx, user) {
   const [contracts, unreadMessages] = await Promise.all([
-    withBillSummary.all(ctx, user),
+    meterFinder.all(ctx, user),
     countUnread(ctx, user),
   ]);
   return showOverview(contracts, unreadMessages, ctx.clock.today());

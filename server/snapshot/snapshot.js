@@ -1,19 +1,14 @@
 import { showUser } from '../accounts/users.js';
-import { billColumns, paymentsRecordedThrough, recentBills } from '../bills/list.js';
-import { billSummaryColumns } from '../bills/summaries.js';
+import { billColumns, recentBills } from '../bills/list.js';
+import { paymentsRecordedThrough } from '../bills/payments.js';
 import { monthColumns, showConsumption } from '../consumption/history.js';
 import { countUnread, listMessages } from '../messages/inbox.js';
 import { prefsOf } from '../messages/prefs.js';
 import { contractFinder } from '../meters/access.js';
-import { showOverview } from '../meters/overview.js';
+import { meterColumns, showOverview } from '../meters/overview.js';
 import { readingColumns, recentReadings } from '../readings/history.js';
 
-const withEverything = contractFinder(
-  billSummaryColumns,
-  monthColumns,
-  billColumns,
-  readingColumns,
-);
+const withEverything = contractFinder(meterColumns, monthColumns, billColumns, readingColumns);
 
 function showDetails(contracts, today) {
   const detail = (contract) => ({
