@@ -1,17 +1,12 @@
 // Runs every check, or the named ones: `npm test -- server app`.
-import { filesAt } from './fingerprint.js';
 import { install } from './install.js';
+import { runNodeTests } from './nodeTests.js';
 import { MOBILE, run, step } from './run.js';
-
-const nodeTests = (folder) => {
-  const files = filesAt(folder).filter((file) => file.endsWith('.test.js'));
-  run(process.execPath, ['--test', '--test-reporter=spec', ...files]);
-};
 
 const CHECKS = {
   lint: () => run('npm', ['run', '--silent', 'lint']),
-  rules: () => nodeTests('rules'),
-  server: () => nodeTests('server'),
+  rules: () => runNodeTests('rules'),
+  server: () => runNodeTests('server'),
   app: () => run('npx', ['jest'], { cwd: MOBILE }),
   async browser() {
     const { findBrowser } = await import('../e2e/support/browser.js');

@@ -18,7 +18,26 @@ export function findBrowser() {
   return [...candidates, chromium.executablePath()].find((path) => path && existsSync(path));
 }
 
+// This replaces Playwright's own list, so it names the features that call outside hosts too.
+const UNWANTED_FEATURES = [
+  // An unseen address bar, which takes most of a second of CPU in each new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const launchOptions = () => ({
   executablePath: findBrowser(),
-  args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-background-networking',
+    `--disable-features=${UNWANTED_FEATURES}`,
+  ],
 });

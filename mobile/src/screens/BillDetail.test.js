@@ -120,8 +120,8 @@ test('open bills are those of held contracts, ended ones too, the first due firs
 
   const rows = screen.getAllByTestId('bill-row');
   expect(rows).toHaveLength(2);
-  expect(rows[0]).toHaveTextContent(/^12\.00.€Gas.*Overdue$/);
-  expect(rows[1]).toHaveTextContent(/^50\.00.€Electricity.*Partial$/);
+  expect(rows[0]).toHaveTextContent(/^12\.00.€OverdueGas/);
+  expect(rows[1]).toHaveTextContent(/^50\.00.€PartialElectricity/);
   expect(screen.getByText('62.00 €')).toBeOnTheScreen();
 
   await navigate('MeterDetail', { meterId: mother.meters[0].id, tab: 'contract' });

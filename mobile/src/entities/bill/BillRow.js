@@ -1,37 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { remainingCents } from '@utility-account/rules/bills.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
-import { layout } from '../../shared/theme/layout';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
 import { KIND_LOOKS, placeOf, useKindName } from '../meter/describe';
 import { BillStatus } from './BillStatus';
 import { texts } from './texts';
 
-function Row({ bill, meterId, children, ...props }) {
+function Row({ bill, meterId, lines, ...props }) {
   const t = useTexts(texts);
   const format = useFormat();
   const navigation = useNavigation();
+  const due = t('due', { day: format.day(bill.dueDate) });
   return (
     <ListRow
       testID="bill-row"
       titleStyle={styles.amount}
+      status={<BillStatus bill={bill} />}
+      detail={[...lines, due].filter(Boolean).join('\n')}
       trailing={null}
       onPress={() => navigation.navigate('BillDetail', { meterId, billId: bill.id })}
       {...props}
-    >
-      <View style={layout.spread}>
-        <Text variant="detail">{t('due', { day: format.day(bill.dueDate) })}</Text>
-        <BillStatus bill={bill} />
-      </View>
-      {children}
-    </ListRow>
+    />
   );
 }
 
-/** One of a meter's bills, by its amount and period. It opens the bill. A list that mixes meters gives the `meter` too. */
+/** A bill by its amount and period, which opens it. A list that mixes meters gives the `meter`. */
 export function BillRow({ bill, meter }) {
   const t = useTexts(texts);
   const format = useFormat();
@@ -44,7 +40,7 @@ export function BillRow({ bill, meter }) {
       meterId={bill.meterId}
       {...(meter ? KIND_LOOKS[meter.kind] : { icon: 'receipt-outline' })}
       title={format.money(bill.amountCents)}
-      detail={lines.filter(Boolean).join('\n')}
+      lines={lines}
     >
       {remaining > 0 && remaining !== bill.amountCents && (
         <Text variant="label">{t('left', { amount: format.money(remaining) })}</Text>
@@ -63,11 +59,9 @@ export function OpenBillRow({ bill, meter }) {
       meterId={meter.id}
       {...KIND_LOOKS[meter.kind]}
       title={format.money(remainingCents(bill))}
-      detail={placeOf(meter, kindName)}
+      lines={[placeOf(meter, kindName)]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
-});
+const styles = StyleSheet.create({ amount: { fontVariant: ['tabular-nums'] } });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { isTextLarge } from '../device/textSize';
+import { layout } from '../theme/layout';
 import { space } from '../theme/palette';
 import { themedStyles } from '../theme/styles';
 import { cardStyle } from './Card';
@@ -8,20 +9,31 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A bordered row: a round `icon` (or any `leading`), `title`, `detail` and children, then
- * `trailing`, or an arrow if it can be pressed.
+ * A bordered row: a round `icon` (or any `leading`), `title` with any `status` beside it, `detail`
+ * and children, then `trailing`, or an arrow if it can be pressed.
  */
 export function ListRow(props) {
-  const { icon, tone, leading, title, titleStyle, detail, trailing, children, ...rest } = props;
+  const { icon, tone, leading, title, titleStyle, status, detail, trailing, children, ...rest } =
+    props;
   const styles = useStyles();
   const Frame = rest.onPress ? Touchable : View;
+  const name = (
+    <Text variant="strong" style={titleStyle}>
+      {title}
+    </Text>
+  );
   return (
     <Frame {...rest} style={[styles.row, rest.style]}>
       {leading ?? (icon && !isTextLarge() && <RoundIcon name={icon} tone={tone} />)}
       <View style={styles.words}>
-        <Text variant="strong" style={titleStyle}>
-          {title}
-        </Text>
+        {status ? (
+          <View style={layout.spread}>
+            {name}
+            {status}
+          </View>
+        ) : (
+          name
+        )}
         {detail ? <Text variant="detail">{detail}</Text> : null}
         {children}
       </View>

@@ -54,7 +54,7 @@ export function MonthsCard({ meter, slots, wording, children }) {
   const total = totalOf(slots);
   return (
     <Card style={styles.card}>
-      <View style={layout.spread}>
+      <View style={[layout.spread, styles.top]}>
         <View style={styles.range}>
           <Text variant="strong" testID="consumption-range">
             {wording.range(slots[0].month, slots.at(-1).month)}
@@ -82,5 +82,6 @@ export function MonthsCard({ meter, slots, wording, children }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.m, paddingVertical: space.m, gap: space.s },
+  top: { columnGap: 0 },
   range: { maxWidth: '100%' },
 });
