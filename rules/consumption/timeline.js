@@ -30,10 +30,15 @@ function cutShort({ startDate, endDate, state }, entries, thisMonth) {
 export function timelineOf(contract, entries, today) {
   const lastMonth = lastMonthOf(contract, entries, monthOf(today));
   const partial = cutShort(contract, entries, monthOf(today));
-  const shown = entries
-    .filter(({ month }) => month <= lastMonth)
-    .map((entry) => (partial.includes(entry.month) ? { ...entry, quality: 'partial' } : entry));
-  return { lastMonth, entries: new Map(shown.map((entry) => [entry.month, entry])) };
+  const shown = new Map();
+  for (const entry of entries) {
+    if (entry.month > lastMonth) continue;
+    shown.set(
+      entry.month,
+      partial.includes(entry.month) ? { ...entry, quality: 'partial' } : entry,
+    );
+  }
+  return { lastMonth, entries: shown };
 }
 
 /** The timeline with the supplier's published cost, in euros, in place of each quantity. */
@@ -53,12 +58,10 @@ export const yearBefore = (month) => `${yearOf(month) - 1}${month.slice(4)}`;
 
 /** `entry` and `earlier` are undefined where there is no data. */
 export const slotsOf = ({ entries }, months) =>
-  months.map((month) => ({
-    month,
-    entry: entries.get(month),
-    earlierMonth: yearBefore(month),
-    earlier: entries.get(yearBefore(month)),
-  }));
+  months.map((month) => {
+    const earlierMonth = yearBefore(month);
+    return { month, entry: entries.get(month), earlierMonth, earlier: entries.get(earlierMonth) };
+  });
 
 export const lastSlots = (timeline, count) =>
   slotsOf(timeline, monthsEndingWith(timeline.lastMonth, count));

@@ -4,6 +4,7 @@ import { AccountRows } from '../features/settings/AccountRows';
 import { DeletionCard } from '../features/settings/DeletionCard';
 import { LanguageCard } from '../features/settings/LanguageCard';
 import { NotificationsCard } from '../features/settings/NotificationsCard';
+import { AfterPaint } from '../shared/afterPaint';
 import { useProfile } from '../shared/profiles/hooks';
 import { Heading } from '../shared/ui/Heading';
 import { Page } from '../shared/ui/Page';
@@ -18,9 +19,11 @@ export function Settings() {
       </View>
       <NotificationsCard />
       <LanguageCard />
-      <AccountRows />
-      <LeaveButtons profile={profile} />
-      <DeletionCard />
+      <AfterPaint>
+        <AccountRows />
+        <LeaveButtons profile={profile} />
+        <DeletionCard />
+      </AfterPaint>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../shared/theme/palette';
-import { useColors } from '../../shared/theme/styles';
 import { Icon } from '../../shared/ui/Icon';
+import { usePillStyles } from '../../shared/ui/Pill';
 import { Text } from '../../shared/ui/Text';
 
 const LOOKS = {
@@ -15,10 +15,9 @@ export const lookOf = ({ difference }) => LOOKS[Math.sign(difference)];
 /** More or less than a year earlier, by arrow, colour and words. `filled` makes it a pill. */
 export function ChangeMark({ change, wording, inFull, filled, variant = 'label', ...textProps }) {
   const { icon, tone } = lookOf(change);
-  const { ink, ground } = useColors().tones[tone];
-  const pill = filled && [styles.pill, { backgroundColor: ground, borderColor: `${ink}40` }];
+  const tints = usePillStyles();
   return (
-    <View style={[styles.mark, pill]}>
+    <View style={[styles.mark, filled && [styles.pill, tints[tone]]]}>
       <Icon name={icon} tone={tone} size={16} />
       <Text variant={variant} tone={tone} figures style={styles.words} {...textProps}>
         {wording.change(change, { inFull })}

@@ -1,7 +1,7 @@
 import { changeOf, totalOf } from '@utility-account/rules/consumption/figures.js';
 import { lastSlots, YEAR_MONTHS } from '@utility-account/rules/consumption/timeline.js';
 import { StyleSheet, View } from 'react-native';
-import { useAfterPaint } from '../../shared/afterPaint';
+import { AfterPaint } from '../../shared/afterPaint';
 import { useTexts } from '../../shared/i18n/translate';
 import { space } from '../../shared/theme/palette';
 import { Text } from '../../shared/ui/Text';
@@ -53,10 +53,11 @@ function Trend({ meter }) {
 
 /** The last 12 months on a meter's card. Its height is fixed, so Home stays still as it loads. */
 export function MeterTrend({ meter }) {
-  const isPainted = useAfterPaint();
   return (
     <View testID="meter-trend" style={styles.trend}>
-      {isPainted && <Trend meter={meter} />}
+      <AfterPaint>
+        <Trend meter={meter} />
+      </AfterPaint>
     </View>
   );
 }

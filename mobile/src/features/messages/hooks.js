@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { changeUnsentReads, unsentReadsOf, withReads } from '../../entities/message/reads';
+import { afterPaint } from '../../shared/afterPaint';
 import { useProfile, useStage } from '../../shared/profiles/hooks';
 import { clientOf } from '../../shared/profiles/refresh';
 import { useStored } from '../../shared/profiles/stored';
@@ -55,6 +56,7 @@ export function useMessage(messageId) {
 export function useMarkRead({ id, readAt }) {
   const { userId } = useStage();
   useEffect(() => {
-    if (!readAt) changeUnsentReads(userId, (ids) => [...new Set([...ids, id])]);
+    if (readAt) return;
+    afterPaint().then(() => changeUnsentReads(userId, (ids) => [...new Set([...ids, id])]));
   }, [userId, id, readAt]);
 }

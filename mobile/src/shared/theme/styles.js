@@ -16,3 +16,7 @@ export function themedStyles(describe) {
     return sheets.get(colors);
   };
 }
+
+/** A style named after each of a palette's `tones`, from its `{ ink, ground }`. */
+export const stylesByTone = (tones, describe) =>
+  Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, describe(tone)]));

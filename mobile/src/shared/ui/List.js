@@ -11,14 +11,16 @@ const Gap = () => <View style={styles.gap} />;
 const byId = ({ id }) => id;
 /** These lists grow at the end, and a new first row should be seen. */
 const STAY_AT_TOP = { disabled: true };
-/** By default the first screenful is drawn and measured two rows at a time. */
-const FIRST_ROWS = { initialDrawBatchSize: 10 };
+/** By default the first rows are drawn and measured two at a time. */
+const IN_ONE_PASS = { initialDrawBatchSize: 10 };
 
-/** A page-filling FlashList of rows with an `id`. Pulling it down refreshes the profile. */
-export function List({ header, footer, empty, ...props }) {
+/**
+ * A page-filling FlashList of rows with an `id`. Pulling it down refreshes the profile. The header
+ * and the `firstRows` are drawn first; the other rows and the footer follow a frame later.
+ */
+export function List({ data, firstRows = 4, header, footer, empty, onEndReached, ...props }) {
   const { refetch } = useSync({ subscribed: false });
   const isOnline = useOnline();
-  // The rows in sight come first; the footer and those below follow a frame later.
   const isPainted = useAfterPaint();
   const [isPulled, setIsPulled] = useState(false);
   const refresh = () => {
@@ -28,9 +30,11 @@ export function List({ header, footer, empty, ...props }) {
   return (
     <FlashList
       // FlashList would add a new top row last, where a screen reader finds it last.
-      key={props.data[0]?.id}
+      key={data[0]?.id}
+      data={isPainted ? data : data.slice(0, firstRows)}
+      onEndReached={isPainted ? onEndReached : undefined}
       keyExtractor={byId}
-      overrideProps={FIRST_ROWS}
+      overrideProps={IN_ONE_PASS}
       drawDistance={isPainted ? undefined : 0}
       contentContainerStyle={usePagePadding()}
       ItemSeparatorComponent={Gap}

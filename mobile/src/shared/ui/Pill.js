@@ -1,19 +1,18 @@
-import { StyleSheet } from 'react-native';
 import { radius } from '../theme/palette';
-import { useColors } from '../theme/styles';
+import { stylesByTone, themedStyles } from '../theme/styles';
 import { Text } from './Text';
 
 export function Pill({ label, tone = 'neutral', style }) {
-  const { ink, ground } = useColors().tones[tone];
-  const colored = { backgroundColor: ground, borderColor: `${ink}40` };
+  const styles = usePillStyles();
   return (
-    <Text variant="caption" tone={tone} style={[styles.pill, colored, style]}>
+    <Text variant="caption" tone={tone} style={[styles.pill, styles[tone], style]}>
       {label}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({
+/** Each tone's name is the style of its ground and edge. */
+export const usePillStyles = themedStyles(({ tones }) => ({
   pill: {
     paddingHorizontal: 10,
     paddingVertical: 3,
@@ -21,4 +20,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     fontWeight: '600',
   },
-});
+  ...stylesByTone(tones, ({ ink, ground }) => ({
+    backgroundColor: ground,
+    borderColor: `${ink}40`,
+  })),
+}));

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { themedStyles, useColors } from '../theme/styles';
+import { stylesByTone, themedStyles } from '../theme/styles';
 
 const HEADING_LEVELS = { hero: 2, title: 2, section: 3 };
 
@@ -9,21 +9,25 @@ const HEADING_LEVELS = { hero: 2, title: 2, section: 3 };
  */
 export function Text({ variant = 'body', tone, center, figures, style, ...props }) {
   const styles = useStyles();
-  const colors = useColors();
-  const color = tone && { color: tone === 'muted' ? colors.muted : colors.tones[tone].ink };
   const level = !figures && HEADING_LEVELS[variant];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       // Large type is readable already, and at twice its size a word would not fit the screen.
       maxFontSizeMultiplier={HEADING_LEVELS[variant] ? 1.4 : 2}
-      style={[styles[variant], color, center && styles.center, figures && styles.figures, style]}
+      style={[
+        styles[variant],
+        styles[tone],
+        center && styles.center,
+        figures && styles.figures,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-const useStyles = themedStyles(({ text, muted }) => ({
+const useStyles = themedStyles(({ text, muted, tones }) => ({
   hero: { fontSize: 32, fontWeight: '700', color: text },
   title: { fontSize: 28, fontWeight: '700', color: text },
   section: { fontSize: 20, fontWeight: '700', color: text },
@@ -32,6 +36,8 @@ const useStyles = themedStyles(({ text, muted }) => ({
   label: { fontSize: 14, fontWeight: '600', color: text },
   detail: { fontSize: 14, lineHeight: 20, color: muted },
   caption: { fontSize: 12, lineHeight: 16, color: muted },
+  ...stylesByTone(tones, ({ ink }) => ({ color: ink })),
+  muted: { color: muted },
   center: { textAlign: 'center' },
   figures: { fontVariant: ['tabular-nums'] },
 }));

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { BillRow } from '../../../entities/bill/BillRow';
 import { useMeterDetails } from '../../../entities/meter/hooks';
 import { LinkFirst } from '../../../entities/meter/LinkFirst';
-import { useAfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { useToday } from '../../../shared/today';
 import { List } from '../../../shared/ui/List';
@@ -15,9 +14,6 @@ import { KindTotal } from './KindTotal';
 import { MeterTotal } from './MeterTotal';
 import { texts } from './texts';
 
-/** The totals fill most of the first screen, though FlashList would draw rows for all of it. */
-const ROWS_IN_SIGHT = 2;
-
 const keyOf = ({ bill, meter }) => (bill ?? meter).id;
 const typeOf = ({ bill }) => (bill ? 'bill' : 'meter');
 const renderRow = ({ item }) => (item.bill ? <BillRow {...item} /> : <MeterTotal row={item} />);
@@ -25,7 +21,6 @@ const renderRow = ({ item }) => (item.bill ? <BillRow {...item} /> : <MeterTotal
 function Lists({ meters, details }) {
   const t = useTexts(texts);
   const today = useToday();
-  const isPainted = useAfterPaint();
   const [list, setList] = useState('meters');
   const detailOf = useMemo(() => {
     const byId = new Map(meters.map(({ id }, index) => [id, details[index]]));
@@ -51,7 +46,8 @@ function Lists({ meters, details }) {
   const hasOlderBills = list === 'bills' && details.some((detail) => detail?.hasOlderBills);
   return (
     <List
-      data={isPainted ? rows : rows.slice(0, ROWS_IN_SIGHT)}
+      data={rows}
+      firstRows={1}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { useAfterPaint } from '../../../shared/afterPaint';
+import { AfterPaint } from '../../../shared/afterPaint';
 import { space } from '../../../shared/theme/palette';
 import { themedStyles } from '../../../shared/theme/styles';
 import { MonthLabels, ValueLabels } from './labels';
@@ -29,7 +29,6 @@ const destinations = ({ index, count }) => ({
  */
 export function Chart({ drawing, wording, chosen, chosenText, label, children }) {
   const styles = useStyles();
-  const isPainted = useAfterPaint();
   // Bars start their move from where they are, so the tap's own frame need not wait for them.
   const plotted = useDeferredValue(drawing);
   const { index, count, choose } = chosen;
@@ -64,7 +63,9 @@ export function Chart({ drawing, wording, chosen, chosenText, label, children })
           </View>
           <Plot {...plotted} />
           <MonthLabels months={drawing.months} />
-          {isPainted && <Scrubber count={count} onChoose={choose} />}
+          <AfterPaint>
+            <Scrubber count={count} onChoose={choose} />
+          </AfterPaint>
         </View>
       </View>
     </View>

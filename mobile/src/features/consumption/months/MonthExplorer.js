@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAfterPaint } from '../../../shared/afterPaint';
+import { AfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { Chart } from '../chart/Chart';
 import { useChosenSlot } from '../chart/useChosenSlot';
@@ -33,7 +33,6 @@ const latestWithData = (slots) => {
 export function MonthExplorer({ meter, slots, drawing, wording, children }) {
   const t = useTexts(texts);
   const chosen = useChosenSlot(slots.length, latestWithData(slots));
-  const isPainted = useAfterPaint();
   const slot = slots[chosen.index];
   const spoken = [
     wording.entry(slot.month, slot.entry),
@@ -48,10 +47,14 @@ export function MonthExplorer({ meter, slots, drawing, wording, children }) {
         chosenText={spoken.join('; ')}
         label={t('chart')}
       >
-        {isPainted && <BarDescriptions slots={slots} wording={wording} />}
+        <AfterPaint>
+          <BarDescriptions slots={slots} wording={wording} />
+        </AfterPaint>
       </Chart>
       {children}
-      {isPainted && <MonthPanel meter={meter} slot={slot} wording={wording} chosen={chosen} />}
+      <AfterPaint>
+        <MonthPanel meter={meter} slot={slot} wording={wording} chosen={chosen} />
+      </AfterPaint>
     </>
   );
 }

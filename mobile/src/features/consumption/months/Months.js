@@ -6,7 +6,7 @@ import {
 } from '@utility-account/rules/consumption/timeline.js';
 import { unitSign } from '@utility-account/rules/format.js';
 import { useMemo, useState } from 'react';
-import { useAfterPaint } from '../../../shared/afterPaint';
+import { AfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { Segments } from '../../../shared/ui/Segments';
 import { EUROS, useWording } from '../wording';
@@ -20,7 +20,6 @@ import { texts } from './texts';
 /** The Consumption tab's content: 24 months in the meter's unit or, where published, in euros. */
 export function Months({ meter, timeline }) {
   const t = useTexts(texts);
-  const isPainted = useAfterPaint();
   const slotsByUnit = useMemo(
     () => ({
       [meter.unit]: lastSlots(timeline, CHART_MONTHS),
@@ -46,13 +45,11 @@ export function Months({ meter, timeline }) {
           <Segments label={t('measure')} options={units} value={unit} onChange={setWanted} />
         )}
       </MonthsCard>
-      {isPainted && (
-        <>
-          <Records slots={slots} wording={wording} />
-          <Forecast meter={meter} timeline={timeline} />
-          <MoreLinks meterId={meter.id} />
-        </>
-      )}
+      <AfterPaint>
+        <Records slots={slots} wording={wording} />
+        <Forecast meter={meter} timeline={timeline} />
+        <MoreLinks meterId={meter.id} />
+      </AfterPaint>
     </>
   );
 }

@@ -1,10 +1,12 @@
 import { yearOf } from '@utility-account/rules/calendar.js';
-import { entriesIn } from '@utility-account/rules/consumption/figures.js';
+import { entriesIn, totalOf } from '@utility-account/rules/consumption/figures.js';
 import { allSlots } from '@utility-account/rules/consumption/timeline.js';
-import { useAfterPaint } from '../../../shared/afterPaint';
+import { useTopFirst } from '../../../shared/afterPaint';
 import { useWording } from '../wording';
 import { Export } from './Export';
 import { YearTable } from './YearTable';
+
+const FIRST_ROWS = 8;
 
 /** Columns line up when every figure has as many decimals as the most precise one. */
 const decimalsOf = ({ quantity }) => String(quantity).split('.')[1]?.length ?? 0;
@@ -12,20 +14,21 @@ const decimalsOf = ({ quantity }) => String(quantity).split('.')[1]?.length ?? 0
 /** Every month of a meter, newest first, a card to a year. */
 export function Table({ meter, timeline }) {
   const wording = useWording(meter.unit);
-  const isPainted = useAfterPaint();
   const slots = allSlots(timeline);
   const decimals = Math.max(...entriesIn(slots).map(decimalsOf));
-  const newestFirst = [...slots].reverse();
-  const years = [...new Set(newestFirst.map(({ month }) => yearOf(month)))];
+  const shown = useTopFirst([...slots].reverse(), FIRST_ROWS);
+  const ofYear = (some, year) => some.filter(({ month }) => yearOf(month) === year);
+  const years = [...new Set(shown.map(({ month }) => yearOf(month)))];
   return (
     <>
       <Export meter={meter} slots={slots} />
-      {years.slice(0, isPainted ? undefined : 2).map((year) => (
+      {years.map((year) => (
         <YearTable
           key={year}
           year={year}
           decimals={decimals}
-          slots={newestFirst.filter(({ month }) => yearOf(month) === year)}
+          total={totalOf(ofYear(slots, year))}
+          slots={ofYear(shown, year)}
           wording={wording}
         />
       ))}

@@ -1,5 +1,5 @@
 import { monthNumber } from '@utility-account/rules/calendar.js';
-import { changeOf, isSplit, totalOf } from '@utility-account/rules/consumption/figures.js';
+import { changeOf, isSplit } from '@utility-account/rules/consumption/figures.js';
 import { monthName } from '@utility-account/rules/format.js';
 import { View } from 'react-native';
 import { useFormat } from '../../../shared/i18n/format';
@@ -68,7 +68,7 @@ function MonthRow({ slot, decimals, wording }) {
 }
 
 /** One year's `slots`, each beside the same month of the year before. Rows wrap at large text. */
-export function YearTable({ year, slots, decimals, wording }) {
+export function YearTable({ year, total, slots, decimals, wording }) {
   const t = useTexts(texts);
   const styles = useStyles();
   const headings = [wording.sign, year, year - 1, t('change')];
@@ -77,7 +77,7 @@ export function YearTable({ year, slots, decimals, wording }) {
       <View style={layout.spread}>
         <Text variant="section">{year}</Text>
         <Text variant="strong" figures>
-          {wording.total(totalOf(slots))}
+          {wording.total(total)}
         </Text>
       </View>
       <View role="table" aria-label={String(year)}>

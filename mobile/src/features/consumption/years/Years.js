@@ -1,6 +1,7 @@
 import { yearOf } from '@utility-account/rules/calendar.js';
 import { yearsOf } from '@utility-account/rules/consumption/years.js';
 import { useMemo } from 'react';
+import { AfterPaint } from '../../../shared/afterPaint';
 import { useTexts } from '../../../shared/i18n/translate';
 import { useToday } from '../../../shared/today';
 import { useChartColors } from '../chartColors';
@@ -46,8 +47,10 @@ export function Years({ meter, timeline }) {
     <>
       <LatestYear latest={years.at(-1)} wording={wording} />
       <YearsCard years={years} wording={wording} />
-      <Forecast meter={meter} timeline={timeline} />
-      <YearTotals years={years} wording={wording} />
+      <AfterPaint>
+        <Forecast meter={meter} timeline={timeline} />
+        <YearTotals years={years} wording={wording} />
+      </AfterPaint>
     </>
   );
 }
