@@ -4,5 +4,3 @@ const TOGGLE_OF_KIND = { invoice: 'newInvoice', reminder: 'reminders', offer: 'o
 export const TOGGLES = Object.values(TOGGLE_OF_KIND);
 
 export const wantsKind = (prefs, kind) => prefs?.[TOGGLE_OF_KIND[kind]] ?? true;
-
-export const MAX_READ_AT_ONCE = 100;

@@ -1,5 +1,5 @@
 import { array, boolean, object, string } from 'yup';
-import { MAX_READ_AT_ONCE, TOGGLES } from '../messages.js';
+import { TOGGLES } from '../messages.js';
 import { REQUIRED } from './check.js';
 
 const messageId = () => string().uuid();
@@ -7,7 +7,7 @@ const messageId = () => string().uuid();
 export const messagePageSchema = object({ before: messageId() });
 
 export const readMessagesSchema = object({
-  ids: array(messageId().required()).strict().required(REQUIRED).min(1).max(MAX_READ_AT_ONCE),
+  ids: array(messageId().required()).strict().required(REQUIRED).min(1).max(100),
 });
 
 /** Whatever is left out stays as it is. */

@@ -1,10 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
-import { goBack, navigate, openApp, pressId, restartApp, setOnline } from '../../testing/app';
+import { act, screen } from '@testing-library/react-native';
+import {
+  goBack,
+  navigate,
+  openApp,
+  pressId,
+  restartApp,
+  setOnline,
+  settle,
+} from '../../testing/app';
 import { standIn } from '../../testing/standIn';
+import { changeUnsentReads, unsentReadsOf } from '../entities/message/reads';
+import { findProfile, summaryOf } from '../shared/profiles/store';
 
+let ana;
 beforeEach(async () => {
-  const ana = await standIn.household();
+  ana = await standIn.household();
   const text = { en: 'Works in your street', hr: 'Radovi u Vašoj ulici' };
   await standIn.sendMessages([{ userId: ana.user.id, kind: 'notice', title: text, body: text }]);
   await openApp(ana);
@@ -31,6 +42,19 @@ test('a message opened offline is read from then on, and the server is told once
   expect([screen.getByTestId('open-messages').props.accessibilityLabel, told()]).toEqual([
     'Messages',
     1,
+  ]);
+});
+
+test('a read message that has since left the inbox holds up no other', async () => {
+  await act(() => changeUnsentReads(ana.user.id, () => [crypto.randomUUID()]));
+
+  await pressId('open-messages');
+  await pressId('message-row');
+  await settle();
+
+  expect([summaryOf(ana.user.id).unreadMessages, unsentReadsOf(findProfile(ana.user.id))]).toEqual([
+    0,
+    [],
   ]);
 });
 

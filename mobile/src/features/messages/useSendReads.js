@@ -1,4 +1,3 @@
-import { MAX_READ_AT_ONCE } from '@utility-account/rules/messages.js';
 import { changeUnsentReads, unsentReadsOf, withReads } from '../../entities/message/reads';
 import { useRead } from '../../shared/profiles/calls';
 import { useProfile, useStage } from '../../shared/profiles/hooks';
@@ -13,12 +12,12 @@ export const OLDER_PAGES = 'olderMessages';
  */
 export function useSendReads() {
   const { userId, queryClient } = useStage();
-  const ids = unsentReadsOf(useProfile()).slice(0, MAX_READ_AT_ONCE);
+  const ids = unsentReadsOf(useProfile());
   const markPages = (older) =>
     older && { ...older, pages: older.pages.map((page) => withReads(page, ids)) };
 
   async function send(client) {
-    await markRead(client, ids);
+    for (const id of ids) await markRead(client, id);
     await refreshProfile(userId);
     // The snapshot covers the newest page only.
     queryClient.setQueriesData({ queryKey: [OLDER_PAGES] }, markPages);
