@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useTheme } from 'react-native-paper';
 import { useSendReads } from '../features/messages/useSendReads';
 import { useNoticeToasts } from '../features/notifications/useNoticeToasts';
 import { followBackButton } from '../shared/device/backButton';
@@ -9,6 +8,7 @@ import { StageContext } from '../shared/profiles/hooks';
 import { navigationRef } from '../shared/profiles/stage';
 import { useSync } from '../shared/profiles/stored';
 import { ToastHost } from '../shared/ui/Toast';
+import { useNavigationTheme } from './navigationTheme';
 import { ProfileStack, Stack } from './Stack';
 
 const documentTitle = { formatter: () => 'Utility Account' };
@@ -29,14 +29,13 @@ function Upkeep() {
 
 /** One profile's whole screen tree, or that of nobody being signed in. */
 export function Stage({ stage }) {
-  const { navigation } = useTheme();
   return (
     <StageContext value={stage}>
       <QueryClientProvider client={stage.queryClient}>
         <ToastHost>
           <NavigationContainer
             ref={navigationRef}
-            theme={navigation}
+            theme={useNavigationTheme()}
             initialState={{ routes: stage.routes }}
             documentTitle={documentTitle}
             onReady={onReady}

@@ -5,6 +5,7 @@ import { SupplierContact } from '../../entities/supplier/SupplierContact';
 import { useOnline } from '../../shared/api/online';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
+import { PaperTheme } from '../../shared/theme/PaperTheme';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 import { EmptyState, QueryView } from '../../shared/ui/states';
@@ -22,7 +23,13 @@ function DocumentRow({ document }) {
       icon="document-text-outline"
       title={document.name}
       detail={format.dayOf(document.createdAt)}
-      trailing={isPending ? <ActivityIndicator aria-hidden /> : undefined}
+      trailing={
+        isPending ? (
+          <PaperTheme>
+            <ActivityIndicator aria-hidden />
+          </PaperTheme>
+        ) : undefined
+      }
       aria-busy={isPending}
       disabled={!useOnline() || isPending}
       onPress={() => mutate(document)}

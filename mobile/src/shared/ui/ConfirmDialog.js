@@ -1,8 +1,9 @@
 import { Modal, ScrollView, View } from 'react-native';
-import { Dialog, useTheme } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { useTexts } from '../i18n/translate';
 import { texts } from '../texts';
-import { radius, space } from '../theme/palette';
+import { radius, solid, space } from '../theme/palette';
+import { PaperTheme } from '../theme/PaperTheme';
 import { themedStyles } from '../theme/styles';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -15,27 +16,28 @@ export function ConfirmDialog(props) {
   const { title, detail, confirmLabel, cancelLabel, danger, onConfirm, onCancel } = props;
   const t = useTexts(texts);
   const styles = useStyles();
-  const { backdrop } = useTheme().colors;
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
-      <View style={[styles.backdrop, { backgroundColor: backdrop }]}>
+      <View style={styles.backdrop}>
         <ScrollView style={styles.dialog}>
-          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
-          <Dialog.Content style={styles.content}>
-            <Text>{detail}</Text>
-            <Button
-              testID="dialog-confirm"
-              label={confirmLabel}
-              danger={danger}
-              onPress={onConfirm}
-            />
-            <Button
-              testID="dialog-cancel"
-              variant="outlined"
-              label={cancelLabel ?? t('cancel')}
-              onPress={onCancel}
-            />
-          </Dialog.Content>
+          <PaperTheme>
+            <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+            <Dialog.Content style={styles.content}>
+              <Text>{detail}</Text>
+              <Button
+                testID="dialog-confirm"
+                label={confirmLabel}
+                danger={danger}
+                onPress={onConfirm}
+              />
+              <Button
+                testID="dialog-cancel"
+                variant="outlined"
+                label={cancelLabel ?? t('cancel')}
+                onPress={onCancel}
+              />
+            </Dialog.Content>
+          </PaperTheme>
         </ScrollView>
       </View>
     </Modal>
@@ -43,7 +45,13 @@ export function ConfirmDialog(props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.page,
+    backgroundColor: solid.backdrop,
+  },
   dialog: {
     flexGrow: 0,
     width: '100%',

@@ -1,7 +1,8 @@
-import { DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { useMemo } from 'react';
 // Paper's babel plugin knows this theme by name; importing any other would bundle all of Paper.
-import { DefaultTheme as PaperTheme } from 'react-native-paper';
-import { palettes } from './palette';
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
+import { palettes, solid } from './palette';
+import { useColors } from './styles';
 
 /** Every one of Paper's colour roles is given, so that none of its purple can show. */
 function paperColors(colors) {
@@ -16,7 +17,7 @@ function paperColors(colors) {
     };
   };
   return {
-    ...PaperTheme.colors,
+    ...DefaultTheme.colors,
     ...role('primary', accent, tones.info),
     ...role('secondary', accent, tones.info),
     ...role('tertiary', tones.warning.ink, tones.warning),
@@ -34,31 +35,24 @@ function paperColors(colors) {
     inverseSurface: text,
     inverseOnSurface: page,
     inversePrimary: tones.info.ground,
-    backdrop: 'rgba(15, 23, 42, 0.55)',
+    backdrop: solid.backdrop,
     elevation: Object.fromEntries(
       [0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, level ? card : 'transparent']),
     ),
   };
 }
 
-export function createTheme(scheme) {
-  const colors = palettes[scheme];
-  const dark = scheme === 'dark';
-  return {
-    ...PaperTheme,
-    dark,
-    roundness: 2,
-    colors: paperColors(colors),
-    navigation: {
-      ...(dark ? DarkTheme : DefaultTheme),
-      colors: {
-        primary: colors.accent,
-        background: colors.page,
-        card: colors.page,
-        text: colors.text,
-        border: colors.border,
-        notification: colors.tones.bad.ink,
-      },
-    },
-  };
+/** Goes around Paper's components. Around the whole app, it would load Paper at every start. */
+export function PaperTheme({ children }) {
+  const colors = useColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colors === palettes.dark,
+      roundness: 2,
+      colors: paperColors(colors),
+    }),
+    [colors],
+  );
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
