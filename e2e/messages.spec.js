@@ -32,6 +32,9 @@ test('messages are bold until opened, and older pages come on scrolling', async 
 
   await openAs(ana);
   await page.getByRole('button', { name: /112 unread/ }).click();
+  // Rows below the screen are drawn before they are scrolled to.
+  await expect(byId(page, 'message-row').nth(9)).toBeAttached();
+  await expect(byId(page, 'message-row').nth(9)).not.toBeInViewport();
   await read('Newest');
   await expect(async () => {
     await page.mouse.move(200, 400);

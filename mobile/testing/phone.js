@@ -33,6 +33,9 @@ class Entry {
   get paths() {
     return [...phone.files.keys()].filter((path) => `${path}/`.startsWith(`${this.uri}/`));
   }
+  get contentUri() {
+    return `content://${this.uri}`;
+  }
   get exists() {
     return this.paths.length > 0;
   }

@@ -22,6 +22,9 @@ jest.mock('expo-localization', () => require('./phone').localization);
 // Start-up's late work must not land in the middle of a test.
 jest.mock('../src/app/settling', () => ({ SETTLE_MS: 0 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({
+  startActivityAsync: jest.fn(() => Promise.reject(new Error('No app opens this'))),
+}));
 jest.mock('expo-notifications', () => require('./notifications').notifications);
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 // FlashList draws nothing until it has measured, and here nothing has a size.

@@ -8,10 +8,12 @@ import { Navigator, Screen } from './navigator';
 import { OPEN_ROUTES, PROFILE_ROUTES } from './routes';
 
 const TITLES = { ...PROFILE_ROUTES, ...OPEN_ROUTES };
-const HEADER = {
+const SHARED_OPTIONS = {
   headerTitleAlign: 'center',
   headerTitleStyle: { fontFamily: 'System', fontSize: 17, fontWeight: '600' },
   headerBackButtonDisplayMode: 'minimal',
+  // From iOS 26 a swipe anywhere goes back, which would take drags across the chart.
+  fullScreenGestureEnabled: false,
 };
 const WITH_PROFILE = { headerRight: () => <ProfileButton /> };
 const HOME = { headerLeft: () => <ProfileButton withName />, headerRight: () => <HeaderActions /> };
@@ -31,7 +33,7 @@ export function Stack({ meters = [], children }) {
   const language = useLanguage();
   const optionsOf = ({ route: { name, params } }) => {
     const meter = name === 'MeterDetail' && meters.find(({ id }) => id === params.meterId);
-    return { ...HEADER, title: meter ? streetOf(meter) : TITLES[name][language] };
+    return { ...SHARED_OPTIONS, title: meter ? streetOf(meter) : TITLES[name][language] };
   };
   return (
     <Navigator screenOptions={optionsOf}>

@@ -2,8 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays, zagrebInstant } from '@utility-account/rules/calendar.js';
 import { setStringAsync } from 'expo-clipboard';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import {
   navigate,
   openApp,
@@ -68,6 +69,23 @@ test('a bill opens its PDF after a failure, and its barcode is shared and copied
   await press(screen.getByLabelText('Copy reference'));
   expect(setStringAsync).toHaveBeenLastCalledWith(bills[0].reference);
   expect(screen.getByTestId('toast')).toHaveTextContent(/Reference copied/);
+});
+
+test("a PDF goes to Android's viewer if there is one, and to the share sheet on iOS", async () => {
+  await openMeter({ bills: 1 }, 'bills');
+  await pressId('bill-row');
+  jest.clearAllMocks();
+  startActivityAsync.mockResolvedValueOnce({});
+
+  await pressText('View PDF');
+
+  const viewing = [
+    'android.intent.action.VIEW',
+    { data: expect.stringMatching(/^content:.*pdf$/), type: 'application/pdf', flags: 1 },
+  ];
+  expect([startActivityAsync.mock.calls, shareAsync.mock.calls.length]).toEqual(
+    Platform.select({ android: [[viewing], 0], ios: [[], 1] }),
+  );
 });
 
 test('a cached bill turns overdue at midnight in Zagreb', async () => {

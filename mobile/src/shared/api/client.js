@@ -4,14 +4,16 @@ import { ApiError } from './errors';
 import { send } from './http';
 
 const PATIENCE_MS = 15_000;
+/** An upload counts as sent once the phone has buffered it, which can be long before it arrives. */
+const LAST_BYTES_MS = 60_000;
 
 /** An upload may take as long as it needs, but may stand still no longer than any other call. */
 function upload(request) {
   const controller = new AbortController();
   let timer;
-  const restart = () => {
+  const restart = ({ progress } = {}) => {
     clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), PATIENCE_MS);
+    timer = setTimeout(() => controller.abort(), progress === 1 ? LAST_BYTES_MS : PATIENCE_MS);
   };
   restart();
   const watched = { timeout: 0, signal: controller.signal, onUploadProgress: restart };

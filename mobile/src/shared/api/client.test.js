@@ -21,24 +21,31 @@ test('a call gives up after 15 seconds', async () => {
   expect(seen.error.kind).toBe('unreachable');
 });
 
-test('an upload lasts as long as it moves, and ends 15 seconds after it stalls', async () => {
-  jest.useFakeTimers();
-  let request;
-  const adapter = (config) =>
-    new Promise((resolve, reject) => {
-      request = config;
-      config.signal.addEventListener('abort', () => reject(new Error('aborted')));
-    });
-  const seen = outcome(createClient().post('/requests', new FormData(), { adapter }));
+test.each([
+  [0.5, 15],
+  [1, 60],
+])(
+  'an upload lasts as long as it moves, and at %d sent stands still for %d s',
+  async (progress, seconds) => {
+    jest.useFakeTimers();
+    let request;
+    const adapter = (config) =>
+      new Promise((resolve, reject) => {
+        request = config;
+        config.signal.addEventListener('abort', () => reject(new Error('aborted')));
+      });
+    const seen = outcome(createClient().post('/requests', new FormData(), { adapter }));
 
-  for (let tick = 0; tick < 6; tick += 1) {
-    await jest.advanceTimersByTimeAsync(10_000);
-    request.onUploadProgress();
-  }
-  expect([seen.error, request.timeout]).toEqual([null, 0]);
-  await jest.advanceTimersByTimeAsync(15_000);
-  expect(seen.error.kind).toBe('unreachable');
-});
+    for (let tick = 0; tick < 6; tick += 1) {
+      await jest.advanceTimersByTimeAsync(10_000);
+      request.onUploadProgress({ progress });
+    }
+    await jest.advanceTimersByTimeAsync(seconds * 1000 - 1);
+    expect([seen.error, request.timeout]).toEqual([null, 0]);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(seen.error.kind).toBe('unreachable');
+  },
+);
 
 test("a refusal carries the server's message and fields", async () => {
   await expect(createClient().post('/auth/login', { email: 'ana' })).rejects.toMatchObject({

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { viewFile } from './viewer';
 
 const TYPE_IDENTIFIERS = {
   'application/pdf': 'com.adobe.pdf',
@@ -10,13 +11,14 @@ const TYPE_IDENTIFIERS = {
 
 const folderOf = (userId) => new Directory(Paths.cache, 'profiles', userId);
 
-/** Hands `content`, text or a Uint8Array, to the system's viewers and share sheet. */
+/** Hands `content`, text or a Uint8Array, to the share sheet; a PDF, to a viewer first. */
 export async function shareFile(userId, { name, mimeType, content }) {
   const folder = folderOf(userId);
   folder.create({ intermediates: true, idempotent: true });
   const file = new File(folder, name.replace(/[^\w.čćđšžČĆĐŠŽ-]+/g, '-'));
   file.create({ overwrite: true });
   file.write(content);
+  if (mimeType === 'application/pdf' && (await viewFile(file, mimeType))) return;
   await shareAsync(file.uri, { mimeType, UTI: TYPE_IDENTIFIERS[mimeType] });
 }
 

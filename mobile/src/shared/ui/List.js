@@ -11,6 +11,8 @@ const Gap = () => <View style={styles.gap} />;
 const byId = ({ id }) => id;
 /** These lists grow at the end, and a new first row should be seen. */
 const STAY_AT_TOP = { disabled: true };
+/** How far past the screen rows are ready. Left undefined, FlashList keeps the last value. */
+const DRAWN_AHEAD = 300;
 /** By default the first rows are drawn and measured two at a time. */
 const IN_ONE_PASS = { initialDrawBatchSize: 10 };
 
@@ -35,7 +37,7 @@ export function List({ data, firstRows = 4, header, footer, empty, onEndReached,
       onEndReached={isPainted ? onEndReached : undefined}
       keyExtractor={byId}
       overrideProps={IN_ONE_PASS}
-      drawDistance={isPainted ? undefined : 0}
+      drawDistance={isPainted ? DRAWN_AHEAD : 0}
       contentContainerStyle={usePagePadding()}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
