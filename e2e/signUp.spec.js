@@ -164,3 +164,22 @@ test("a real home's customer registers, links, and sees their 24 months", async 
   expect(kWh.reduce((sum, each) => sum + each)).toBeCloseTo(19_010.5, 0);
   await expect(byId(page, 'consumption-total')).toContainText('19,010.5');
 });
+
+test('when the answer to the right code is lost, the newcomer is told to sign in', async ({
+  page,
+  nextMail,
+}) => {
+  const email = `lost.${Date.now()}@example.com`;
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/api/auth/verify', loseAnswer, { times: 1 });
+  await signUp(page, nextMail, { fullName: 'Iva Kralj', oib: '00000000001', email });
+  await expectAlert(page, 'cannot be reached');
+
+  await byId(page, 'code-submit').click();
+
+  await expectAlert(page, 'Your account may be ready');
+  await byId(page, 'sign-in-instead').click();
+  await byId(page, 'sign-in-password').fill(PASSWORD);
+  await byId(page, 'sign-in-submit').click();
+  await expect(byText(page, 'No meters yet')).toBeVisible();
+});

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNCOMPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -23,5 +25,7 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/testing/startStandIn.js',
   globalTeardown: '<rootDir>/testing/stopStandIn.js',
+  // The default spares a core, which on two cores is half of them.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
 };

@@ -91,13 +91,13 @@ export const standIn = {
   /** 'slow', 'unreachable', 'serverError', 'refused' or 'expired' for every call; null for none. */
   fail: (mode) => void (failure = mode),
 
-  /** Keeps back the answer to the next call that `matches`, until `release()`. */
+  /** Keeps back the answer to the next call that `matches`, until `release()` or `lose()`. */
   hold(matches) {
-    let release, arrive;
-    const released = new Promise((resolve) => (release = resolve));
+    let release, refuse, arrive;
+    const released = new Promise((...ends) => ([release, refuse] = ends));
     const arrived = new Promise((resolve) => (arrive = resolve));
     holds.push({ matches, keep: () => (arrive(), released) });
-    return { arrived, release };
+    return { arrived, release, lose: () => refuse(new AxiosError('Network Error', 'ERR_NETWORK')) };
   },
 
   /** Resolves once the server has answered all that is under way. */

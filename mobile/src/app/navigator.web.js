@@ -3,8 +3,9 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { afterPaint } from '../shared/afterPaint';
 import { themedStyles } from '../shared/theme/styles';
 import { WebHeader } from './WebHeader';
 
@@ -21,10 +22,30 @@ function withHeader({ route, navigation, options, children }) {
   );
 }
 
+/** A screen takes the keyboard's focus, and gives it back to the same control when uncovered. */
+function useFocusKeeping(isCovered) {
+  const ref = useRef(null);
+  const last = useRef(null);
+  useEffect(() => {
+    if (isCovered) return;
+    afterPaint().then(() => {
+      if (!ref.current || ref.current.contains(document.activeElement)) return;
+      const isDialogOpen = document.activeElement.closest('[aria-modal]');
+      const target = ref.current.contains(last.current) ? last.current : ref.current;
+      if (!isDialogOpen) target.focus({ preventScroll: true });
+    });
+  }, [isCovered]);
+  return { ref, tabIndex: -1, onFocus: ({ target }) => (last.current = target) };
+}
+
 const Scene = memo(function Scene({ descriptor, isCovered }) {
   const styles = useStyles();
   return (
-    <View aria-hidden={isCovered} style={[styles.scene, isCovered && styles.covered]}>
+    <View
+      {...useFocusKeeping(isCovered)}
+      aria-hidden={isCovered}
+      style={[styles.scene, isCovered && styles.covered]}
+    >
       {descriptor.render()}
     </View>
   );
@@ -47,6 +68,11 @@ function WebStack(props) {
 export const { Navigator, Screen } = createNavigatorFactory(WebStack)();
 
 const useStyles = themedStyles((colors) => ({
-  scene: { ...StyleSheet.absoluteFillObject, contain: 'strict', backgroundColor: colors.page },
+  scene: {
+    ...StyleSheet.absoluteFillObject,
+    contain: 'strict',
+    outlineStyle: 'none',
+    backgroundColor: colors.page,
+  },
   covered: { visibility: 'hidden', contentVisibility: 'hidden' },
 }));

@@ -23,7 +23,7 @@ export const PROFILE_ROUTES = {
   PaymentBarcode: { en: 'Payment barcode', hr: 'Barkod za plaćanje' },
   OpenBills: { en: 'Open bills', hr: 'Otvoreni računi' },
   DeliveryMethod: { en: 'Delivery method', hr: 'Dostava računa' },
-  SubmitReading: { en: 'Submit reading', hr: 'Dostavi očitanje' },
+  SubmitReading: { en: 'Submit reading', hr: 'Dostava očitanja' },
   ChangeAddress: { en: 'Change address', hr: 'Promjena adrese' },
   TransferOwnership: { en: 'Transfer ownership', hr: 'Promjena kupca' },
   Guests: { en: 'Guests', hr: 'Gosti' },

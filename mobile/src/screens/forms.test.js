@@ -39,16 +39,13 @@ function encodeForm(config) {
   return { ...config, data: `${parts.join('')}--x--` };
 }
 
-let losesNextAnswer = false;
+axios.defaults.adapter = (config) =>
+  standIn.adapter(config.data instanceof FormData ? encodeForm(config) : config);
 
-axios.defaults.adapter = async (config) => {
-  const answer = await standIn.adapter(
-    config.data instanceof FormData ? encodeForm(config) : config,
-  );
-  if (!losesNextAnswer || config.method !== 'post') return answer;
-  losesNextAnswer = false;
-  throw new axios.AxiosError('Network Error', 'ERR_NETWORK', config);
-};
+function loseNextAnswer() {
+  const answer = standIn.hold(({ method }) => method === 'POST');
+  answer.arrived.then(answer.lose);
+}
 
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -82,7 +79,7 @@ test('a leap is questioned, and a retry after a lost answer shows the saved read
 
   await type('Meter reading', '1234.567');
   expect(screen.getByText('Will be sent as 1,234.567 m³')).toBeOnTheScreen();
-  losesNextAnswer = true;
+  loseNextAnswer();
   await pressText('Submit');
   await pressText('Try again');
 
@@ -128,7 +125,7 @@ test('without the camera a file is offered, a retry makes one request, and no co
 
   const address = { Street: 'Riva', 'House number': '1', Postcode: '21000', City: 'Split' };
   for (const [label, text] of Object.entries(address)) await type(label, text);
-  losesNextAnswer = true;
+  loseNextAnswer();
   await pressText('Submit request');
   await pressText('Try again');
   await act(() => currentStage().queryClient.refetchQueries({ queryKey: ['requests'] }));

@@ -1,13 +1,16 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Resolves once the screen has been drawn. Work that only refreshes it waits for this. */
 export const afterPaint = () =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-/** False until the first render is on screen. What waits for it gives way to a tap. */
+/**
+ * False until the first render is on screen. This must not be a transition: FlashList changes its
+ * own state as it renders, and would throw if a tap interrupted that.
+ */
 export function useAfterPaint() {
   const [isPainted, setIsPainted] = useState(false);
-  useEffect(() => void afterPaint().then(() => startTransition(() => setIsPainted(true))), []);
+  useEffect(() => void afterPaint().then(() => setIsPainted(true)), []);
   return isPainted;
 }
 

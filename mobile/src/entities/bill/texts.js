@@ -15,7 +15,7 @@ export const texts = defineTexts('bill', {
   },
   hr: {
     paid: 'Plaćen',
-    partial: 'Djelomično',
+    partial: 'Dio plaćen',
     unpaid: 'Neplaćen',
     overdue: 'Dospio',
     credit: 'Odobrenje',

@@ -25,10 +25,12 @@ export function MeterTabs({ meter, tab, onChange }) {
   return (
     <View style={styles.top}>
       <View style={styles.identity}>
-        <Icon name={icon} tone={tone} size={16} />
-        <Text variant="detail" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-          {labelOf(meter, t)}
-        </Text>
+        <View style={styles.label}>
+          <Icon name={icon} tone={tone} size={16} />
+          <Text variant="detail" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.words}>
+            {labelOf(meter, t)}
+          </Text>
+        </View>
         <MeterStanding meter={meter} />
       </View>
       <Segments label={t('tabs')} options={options} value={tab} onChange={onChange} />
@@ -38,6 +40,8 @@ export function MeterTabs({ meter, tab, onChange }) {
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: 2, gap: space.s },
+  label: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  words: { flexShrink: 1 },
   identity: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { normalizeOib, OIB_LENGTH } from '@utility-account/rules/oib.js';
 import { registerSchema } from '@utility-account/rules/schemas/accounts.js';
 import { EmailField } from '../../entities/account/EmailField';
@@ -10,6 +9,7 @@ import { openPage } from '../../shared/device/browser';
 import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
 import { useDraftForm } from '../../shared/form/useDraftForm';
+import { useOnward } from '../../shared/form/useOnward';
 import { useTexts } from '../../shared/i18n/translate';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
@@ -28,12 +28,12 @@ function PrivacyLink() {
 
 export function RegisterForm() {
   const t = useTexts(texts);
-  const navigation = useNavigation();
+  const onward = useOnward();
   const form = useDraftForm('register', {
     schema,
     initialValues: { fullName: '', oib: '', email: '', password: '' },
     onSubmit: async (person) =>
-      navigation.navigate('Verify', attemptParams(await register(person), person.email)),
+      onward.navigate('Verify', attemptParams(await register(person), person.email)),
   });
   const checkOnceWhole = (oib) => normalizeOib(oib).length >= OIB_LENGTH && form.touch('oib');
 

@@ -50,7 +50,11 @@ export function VerifyForm({ attemptId, email }) {
   const addProfile = useAddProfile();
 
   async function finishRegistering(entered) {
-    const session = await verify(entered);
+    const session = await verify(entered).catch((error) => {
+      // A first try may have made the account, although its answer was lost.
+      if (error.code === 'attempt_gone') error.fields = { code: t('maybeDone') };
+      throw error;
+    });
     // A guest came to follow someone else's meter, and has none to link.
     const above = session.isGuest ? [] : [{ name: 'LinkMeter', params: { isSignUp: true } }];
     await addProfile(session, above);

@@ -8,6 +8,7 @@ import { CodeHeading } from '../../entities/code/CodeHeading';
 import { Resend } from '../../entities/code/Resend';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
+import { useOnward } from '../../shared/form/useOnward';
 import { useTexts } from '../../shared/i18n/translate';
 import { useAddProfile } from '../../shared/profiles/useAddProfile';
 import { Button } from '../../shared/ui/Button';
@@ -28,12 +29,12 @@ function LinkStillWorks({ form }) {
 
 export function ForgotForm({ email = '' }) {
   const t = useTexts(texts);
-  const navigation = useNavigation();
+  const onward = useOnward();
   const form = useForm({
     schema: emailSchema,
     initialValues: { email },
     onSubmit: async (values) =>
-      navigation.navigate('ResetPassword', attemptParams(await forgot(values), values.email)),
+      onward.navigate('ResetPassword', attemptParams(await forgot(values), values.email)),
   });
   return (
     <>

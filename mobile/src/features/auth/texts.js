@@ -21,6 +21,8 @@ export const texts = defineTexts('auth', {
     sendCode: 'Send code',
     cancel: 'Cancel',
     signIn: 'Sign in instead',
+    maybeDone:
+      'This registration is closed. Your account may be ready: try to sign in, or else start again.',
 
     forgotTitle: 'Reset your password',
     forgotDetail: 'Enter the address that you sign in with, and we will send you a code.',
@@ -51,6 +53,8 @@ export const texts = defineTexts('auth', {
     sendCode: 'Pošalji kod',
     cancel: 'Odustani',
     signIn: 'Idi na prijavu',
+    maybeDone:
+      'Ova je registracija zatvorena. Korisnički račun možda već postoji: pokušajte se prijaviti ili počnite ispočetka.',
 
     forgotTitle: 'Postavite novu lozinku',
     forgotDetail: 'Upišite adresu kojom se prijavljujete i poslat ćemo Vam kod.',

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { deliverySchema } from '@utility-account/rules/schemas/contracts.js';
 import { EmailField } from '../../entities/account/EmailField';
 import { Field } from '../../shared/form/Field';
 import { LeaveGuard } from '../../shared/form/LeaveGuard';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
+import { useOnward } from '../../shared/form/useOnward';
 import { useTexts } from '../../shared/i18n/translate';
 import { useProfile } from '../../shared/profiles/hooks';
 import { Card } from '../../shared/ui/Card';
@@ -16,7 +16,7 @@ import { texts } from './texts';
 export function DeliveryForm({ contract }) {
   const t = useTexts(texts);
   const toast = useToast();
-  const navigation = useNavigation();
+  const onward = useOnward();
   const profile = useProfile();
   const save = useSaveDelivery();
   const form = useForm({
@@ -28,7 +28,7 @@ export function DeliveryForm({ contract }) {
     async onSubmit(choice) {
       await save({ contractId: contract.id, ...choice });
       toast(t(`${choice.delivery}Saved`, { address: choice.deliveryEmail }));
-      if (navigation.isFocused()) navigation.goBack();
+      onward.goBack();
     },
   });
   const options = ['post', 'email'].map((value) => ({

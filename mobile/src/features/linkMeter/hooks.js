@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { attemptParams } from '../../entities/code/attempt';
 import { setDraft } from '../../shared/form/useDraftForm';
+import { useOnward } from '../../shared/form/useOnward';
 import { useTexts } from '../../shared/i18n/translate';
 import { useRead, useWrite } from '../../shared/profiles/calls';
 import { useStage } from '../../shared/profiles/hooks';
@@ -17,24 +17,24 @@ export const useOfferedMeters = () => useRead(OFFERED, fetchOffered).data ?? [];
 function useFinish() {
   const t = useTexts(texts);
   const toast = useToast();
-  const navigation = useNavigation();
+  const onward = useOnward();
   const stage = useStage();
   return ({ offered = [], meters }) => {
     for (const name of Object.values(DRAFTS)) setDraft(stage, name, undefined);
     stage.queryClient.setQueryData(OFFERED, offered);
-    if (offered.length > 0) return navigation.popTo('LinkMeter', { isOffering: true });
+    if (offered.length > 0) return onward.popTo('LinkMeter', { isOffering: true });
     toast(t(meters?.length > 1 ? 'linkedMany' : 'linked'));
-    return navigation.popTo('Home');
+    return onward.popTo('Home');
   };
 }
 
 /** A function that links by the numbers on a bill, or moves on to the code that must come first. */
 export function useLink() {
-  const navigation = useNavigation();
+  const onward = useOnward();
   const finish = useFinish();
   const onSuccess = (answer) =>
     answer.attemptId
-      ? navigation.navigate('ConfirmLink', attemptParams(answer, answer.sentTo))
+      ? onward.navigate('ConfirmLink', attemptParams(answer, answer.sentTo))
       : finish(answer);
   return useWrite(link, { onSuccess }).mutateAsync;
 }

@@ -25,10 +25,10 @@ export const texts = defineTexts('notifications', {
     dueToday: '{{name}}: {{amount}} dospijeva danas (stanje {{asOf}})',
     overdue: '{{name}}: {{amount}}, rok je bio {{due}} (stanje {{asOf}})',
     dueSoonSeveral:
-      '{{name}}: računa {{total}}, ukupno {{amount}}, prvi dospijeva {{due}} (stanje {{asOf}})',
+      '{{name}}: broj računa {{total}}, ukupno {{amount}}, prvi dospijeva {{due}} (stanje {{asOf}})',
     dueTodaySeveral:
-      '{{name}}: računa {{total}}, ukupno {{amount}}, prvi dospijeva danas (stanje {{asOf}})',
+      '{{name}}: broj računa {{total}}, ukupno {{amount}}, prvi dospijeva danas (stanje {{asOf}})',
     overdueSeveral:
-      '{{name}}: računa {{total}}, ukupno {{amount}}, prvi rok bio je {{due}} (stanje {{asOf}})',
+      '{{name}}: broj računa {{total}}, ukupno {{amount}}, prvi rok bio je {{due}} (stanje {{asOf}})',
   },
 });

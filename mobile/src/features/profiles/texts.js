@@ -26,7 +26,7 @@ export const texts = defineTexts('profiles', {
     unread_one: '{{count}} nepročitana poruka',
     unread_few: '{{count}} nepročitane poruke',
     unread_other: '{{count}} nepročitanih poruka',
-    current: 'Trenutačno otvoren',
+    current: 'Otvoren',
     manage: 'Uredi profil {{name}}',
     orphanedLink:
       'Poveznica je za profil kojeg nema na ovom telefonu. Dodajte ga ili odaberite drugi.',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { attemptParams } from '../../entities/code/attempt';
+import { useOnward } from '../../shared/form/useOnward';
 import { useTexts } from '../../shared/i18n/translate';
 import { useRead, useWrite } from '../../shared/profiles/calls';
 import { useToast } from '../../shared/ui/Toast';
@@ -15,14 +16,14 @@ import { texts } from './texts';
 
 const SESSIONS = ['sessions'];
 
-/** Says that a change was made, and leaves its screen unless the person already has. */
+/** Says that a change was made, and leaves its screen. */
 function useDone(text) {
   const t = useTexts(texts);
   const toast = useToast();
-  const navigation = useNavigation();
+  const onward = useOnward();
   return () => {
     toast(t(text));
-    if (navigation.isFocused()) navigation.goBack();
+    onward.goBack();
   };
 }
 

@@ -4,12 +4,12 @@ export const texts = defineTexts('security', {
   en: {
     changePassword: 'Change password',
     currentPassword: 'Current password',
-    signsOut: 'You stay signed in here. Your other devices are signed out.',
+    signsOut: 'You stay signed in here. Your other devices will be signed out.',
     savePassword: 'Save password',
     passwordChanged: 'Password changed',
     forgot: 'Forgot password?',
 
-    currentEmail: 'You now sign in with {{email}}. We will tell that address of the change.',
+    currentEmail: 'Your current address is {{email}}. We will tell it of the change.',
     newEmail: 'New e-mail',
     sendCode: 'Send code',
     emailChanged: 'E-mail changed',
@@ -26,12 +26,13 @@ export const texts = defineTexts('security', {
   hr: {
     changePassword: 'Promjena lozinke',
     currentPassword: 'Trenutačna lozinka',
-    signsOut: 'Ovdje ostajete prijavljeni, a ostali se uređaji odjavljuju.',
+    signsOut: 'Ovdje ostajete prijavljeni, a ostali će uređaji biti odjavljeni.',
     savePassword: 'Spremi lozinku',
     passwordChanged: 'Lozinka je promijenjena',
     forgot: 'Zaboravili ste lozinku?',
 
-    currentEmail: 'Sada se prijavljujete adresom {{email}}. Na nju ćemo javiti o promjeni.',
+    currentEmail:
+      'Sada se prijavljujete adresom {{email}}. Na nju ćemo poslati obavijest o promjeni.',
     newEmail: 'Nova e-adresa',
     sendCode: 'Pošalji kod',
     emailChanged: 'E-adresa je promijenjena',

@@ -20,7 +20,11 @@ export function useWrite(send, { invalidates = [], refresh = true, ...options } 
   const { userId, queryClient } = useStage();
   return useMutation({
     async mutationFn(input) {
-      const answer = await send(clientOf(userId), input);
+      const answer = await send(clientOf(userId), input).catch((error) => {
+        // The refusal may be of a retry, whose first try was saved although its answer was lost.
+        if (refresh && error.kind === 'refused') refreshProfile(userId).catch(() => {});
+        throw error;
+      });
       await Promise.allSettled([
         refresh && refreshProfile(userId),
         ...invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey })),

@@ -19,7 +19,8 @@ export function ConfirmDialog(props) {
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
       <View style={styles.backdrop}>
-        <ScrollView style={styles.dialog}>
+        {/* The first thing that can take the focus, so that a second Enter confirms nothing. */}
+        <ScrollView tabIndex={-1} style={styles.dialog}>
           <PaperTheme>
             <Dialog.Title style={styles.title}>{title}</Dialog.Title>
             <Dialog.Content style={styles.content}>
@@ -54,6 +55,8 @@ const useStyles = themedStyles((colors) => ({
   },
   dialog: {
     flexGrow: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     width: '100%',
     maxWidth: 420,
     borderRadius: radius.l,

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { pressOnSpace } from '../device/spaceKey';
 
 /** Anything that can be tapped: a button unless `role` says otherwise, dimmed while pressed. */
 export function Touchable({ style, disabled, ...props }) {
@@ -6,6 +7,7 @@ export function Touchable({ style, disabled, ...props }) {
     <Pressable
       role="button"
       disabled={disabled}
+      onKeyDown={pressOnSpace({ disabled, ...props })}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

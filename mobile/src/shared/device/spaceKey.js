@@ -1,0 +1,2 @@
+/** A phone with a keyboard presses any control by itself. */
+export const pressOnSpace = () => undefined;
