@@ -10,7 +10,14 @@ const TESTS = ['**/*.test.js', '**/testing/**'];
 const LAYERS = ['app', 'screens', 'features', 'entities', 'shared'].map((n) => `mobile/src/${n}`);
 const features = readdirSync(new URL('mobile/src/features', import.meta.url));
 
+/** These hold for tests too. */
+const toolZones = [
+  { target: ['rules', 'server', 'mobile'], from: ['e2e', 'bench', 'scripts'] },
+  { target: 'e2e', from: ['bench', 'scripts'] },
+];
+
 const zones = [
+  ...toolZones,
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
   ...features.map((feature) => ({
     target: `mobile/src/features/${feature}`,
@@ -56,6 +63,7 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { rules: { 'import/no-restricted-paths': ['error', { zones: toolZones }] } },
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   {
     files: [

@@ -3,9 +3,9 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { cleanUp, temporaryFolder } from '../bench/support/cleanUp.js';
 import { launchOptions } from '../e2e/support/browser.js';
 import { startDemo } from '../server/demo/start.js';
+import { cleanUp, temporaryFolder } from '../server/testing/real/cleanUp.js';
 import { ROOT } from './run.js';
 
 const PHONE = { width: 390, height: 800 };

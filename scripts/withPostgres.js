@@ -2,8 +2,8 @@
 //   node scripts/withPostgres.js node --test server
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cleanUp, cleanUpOnSignal } from '../bench/support/cleanUp.js';
-import { startPostgres } from '../bench/support/postgres.js';
+import { cleanUp, cleanUpOnSignal } from '../server/testing/real/cleanUp.js';
+import { startPostgres } from '../server/testing/real/postgres.js';
 
 const [command, ...args] = process.argv.slice(2);
 if (!command) {

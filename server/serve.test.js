@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { test } from 'node:test';
-import { client } from '../bench/support/client.js';
-import { until } from '../bench/support/until.js';
 import { inventOib } from './demo/household.js';
 import { testInstallation } from './testing/installation.js';
+import { client } from './testing/real/client.js';
+import { until } from './testing/real/until.js';
 
 test('processes that start together migrate once, and send each mail once', async (t) => {
   const installation = await testInstallation(t);

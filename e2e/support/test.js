@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { cleanUp } from '../../bench/support/cleanUp.js';
-import { newInstallation } from '../../bench/support/installation.js';
 import { addHousehold } from '../../server/demo/household.js';
+import { cleanUp } from '../../server/testing/real/cleanUp.js';
+import { newInstallation } from '../../server/testing/real/installation.js';
 import { storeProfiles } from './profiles.js';
 
 export { expect };

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { query } from '../../bench/support/postgres.js';
 import { startApi } from '../testing/api.js';
 import { WITHOUT_POSTGRES } from '../testing/installation.js';
+import { query } from '../testing/real/postgres.js';
 import { isUnavailable } from './unavailable.js';
 import { write } from './write.js';
 

@@ -17,7 +17,7 @@ import { createInterface } from 'node:readline';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { client, succeeded } from '../../bench/support/client.js';
+import { client, succeeded } from '../testing/real/client.js';
 import { startInbox } from './inbox.js';
 import { ANA, MARIJA } from './people.js';
 import { startDemo } from './start.js';

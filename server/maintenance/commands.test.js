@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { temporaryFolder } from '../../bench/support/cleanUp.js';
-import { newInstallation } from '../../bench/support/installation.js';
 import { seedDemo } from '../demo/seed.js';
 import { testInstallation, WITHOUT_POSTGRES } from '../testing/installation.js';
+import { temporaryFolder } from '../testing/real/cleanUp.js';
+import { newInstallation } from '../testing/real/installation.js';
 
 async function everyRow({ db }) {
   const tables = {};

@@ -1,6 +1,6 @@
-import { cleanUp } from '../../bench/support/cleanUp.js';
-import { newInstallation } from '../../bench/support/installation.js';
 import { createTestDatabase } from './database.js';
+import { cleanUp } from './real/cleanUp.js';
+import { newInstallation } from './real/installation.js';
 
 /** For a test's `skip` option. */
 export const WITHOUT_POSTGRES = !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set';

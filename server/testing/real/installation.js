@@ -5,13 +5,13 @@ import { openSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { readConfig } from '../../server/config.js';
-import { withContext } from '../../server/context.js';
-import { DEMO_SUPPLIER } from '../../server/demo/supplier.js';
+import { readConfig } from '../../config.js';
+import { withContext } from '../../context.js';
+import { DEMO_SUPPLIER } from '../../demo/supplier.js';
 import { atEnd, temporaryFolder } from './cleanUp.js';
 import { startMailSink } from './mailSink.js';
 
-export const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+export const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
 /** Starts `utility-account …args` as a process of its own, logging to a file. */
 function launch(args, env) {
