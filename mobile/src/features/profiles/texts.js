@@ -3,7 +3,7 @@ import { defineTexts } from '../../shared/i18n/translate';
 export const texts = defineTexts('profiles', {
   en: {
     add: 'Add profile',
-    addDetail: 'Add a family member’s profile. The others stay signed in.',
+    addDetail: 'Add a family member. The others stay signed in.',
     due: '{{amount}} due',
     nothingDue: 'Nothing due',
     signInAgain: 'Sign in again',

@@ -49,7 +49,7 @@ export const solid = {
   amber: '#b45309',
   slate: '#475569',
   red: '#b91c1c',
-  backdrop: 'rgba(15, 23, 42, 0.55)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
   gradient: ['#0279b8', '#075985'],
 };
 

@@ -60,6 +60,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 420,
     borderRadius: radius.l,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
