@@ -69,4 +69,9 @@ test("a transfer takes someone else's OIB, and then shows its status instead of 
     /Submitted.*Đurđica Šimić.*5.Nov.2025.*987\.654.m³/,
   );
   await expect(byId(page, 'request-submit')).toHaveCount(0);
+
+  await byId(page, 'back').click();
+  await expect(byId(page, 'open-transfer')).toContainText('Transfer in progress');
+  await byId(page, 'open-transfer').click();
+  await expect(byId(page, 'request')).toContainText('Đurđica Šimić');
 });

@@ -49,3 +49,9 @@ export function formatDay(day, language) {
 
 export const formatPeriod = (from, to, language) =>
   `${formatDay(from, language)} – ${formatDay(to, language)}`;
+
+/** A line then breaks before the postcode, and not between it and its town. */
+export const formatAddress = (address) => address.replace(/(, \d{5}) /, `$1${NO_BREAK_SPACE}`);
+
+export const joinAddress = ({ street, houseNumber, postcode, city }) =>
+  `${street} ${houseNumber}, ${postcode} ${city}`;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatDay, formatMoney, formatMonth, formatQuantity } from './format.js';
+import { formatAddress, formatDay, formatMoney, formatMonth, formatQuantity } from './format.js';
 
 const inBoth = (format) =>
   ['hr', 'en'].map((language) => format(language).replaceAll('\u00a0', ' '));
@@ -22,4 +22,12 @@ test('money, quantities and dates are written as each language writes them', () 
     inBoth((l) => formatMonth('2026-03', l)),
     ['ožujak 2026.', 'March 2026'],
   );
+});
+
+test('a postcode stays with its town, and the rest of an address is left as it is', () => {
+  assert.equal(
+    formatAddress('Ilica 10, 10410 Velika Gorica'),
+    'Ilica 10, 10410\u00a0Velika Gorica',
+  );
+  assert.equal(formatAddress('Put 12345 bb, Zadar'), 'Put 12345 bb, Zadar');
 });

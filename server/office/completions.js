@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { zagrebInstant } from '#rules/calendar.js';
-import { formatDay } from '#rules/format.js';
+import { formatDay, joinAddress } from '#rules/format.js';
 import { toThousandths } from '#rules/quantity.js';
 import { lock } from '../db/write.js';
 import { Refusal } from '../refusal.js';
@@ -25,9 +25,6 @@ const superseded = () =>
 const linksOfSender = ({ db }, { userId }) =>
   db.selectFrom('links').selectAll().where('userId', '=', userId).execute();
 
-const formatAddress = ({ street, houseNumber, postcode, city }) =>
-  `${street} ${houseNumber}, ${postcode} ${city}`;
-
 async function addressChange(ctx, request, payload) {
   // One person may have several customer numbers, and lives at one address under all of them.
   const customerIds = (await linksOfSender(ctx, request)).map(({ customerId }) => customerId);
@@ -40,7 +37,7 @@ async function addressChange(ctx, request, payload) {
     .executeTakeFirst();
   if (later) throw superseded();
 
-  const changedAddress = formatAddress(payload);
+  const changedAddress = joinAddress(payload);
   await ctx.db
     .updateTable('customers')
     .set({ changedAddress })

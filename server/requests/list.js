@@ -1,3 +1,5 @@
+import { param } from '../db/prepared.js';
+
 const showRequest = ({ id, type, contractId, payload, state, note, createdAt, closedAt }) => ({
   id,
   type,
@@ -24,3 +26,14 @@ export async function findRequest(ctx, user, submissionKey) {
     .executeTakeFirst();
   return row && showRequest(row);
 }
+
+/** For a `contractFinder`: the id of the transfer that the user is waiting for, if any. */
+export const openTransferColumns = ({ db }) => [
+  db
+    .selectFrom('requests')
+    .select('requests.id')
+    .whereRef('requests.contractId', '=', 'contracts.id')
+    .where('requests.closedAt', 'is', null)
+    .where('requests.userId', '=', param('userId'))
+    .as('openTransferId'),
+];

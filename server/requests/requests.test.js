@@ -128,3 +128,19 @@ test('a contract has one open transfer, and can have another once that is closed
     ],
   );
 });
+
+test('a snapshot tells the sender alone of a transfer, for as long as it is open', async (t) => {
+  const { api, ana, move, transfer } = await start(t);
+  const [{ id }] = ana.meters;
+  const guest = await api.household({ meters: [], follows: [id] });
+  const isOpenFor = async (who) => (await who.get('/snapshot')).body.details[id].hasOpenTransfer;
+
+  await move();
+  assert.equal(await isOpenFor(ana), false);
+  await transfer();
+  assert.deepEqual([await isOpenFor(ana), await isOpenFor(guest)], [true, false]);
+
+  const rejection = { state: 'rejected', closedAt: api.ctx.clock.now() };
+  await api.ctx.db.updateTable('requests').set(rejection).execute();
+  assert.equal(await isOpenFor(ana), false);
+});

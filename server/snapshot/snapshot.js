@@ -7,14 +7,22 @@ import { prefsOf } from '../messages/prefs.js';
 import { contractFinder } from '../meters/access.js';
 import { meterColumns, showOverview } from '../meters/overview.js';
 import { readingColumns, recentReadings } from '../readings/history.js';
+import { openTransferColumns } from '../requests/list.js';
 
-const withEverything = contractFinder(meterColumns, monthColumns, billColumns, readingColumns);
+const withEverything = contractFinder(
+  meterColumns,
+  monthColumns,
+  billColumns,
+  readingColumns,
+  openTransferColumns,
+);
 
 function showDetails(contracts, today) {
   const detail = (contract) => ({
     consumption: showConsumption(contract),
     ...recentBills(contract, today),
     ...recentReadings(contract),
+    hasOpenTransfer: contract.openTransferId !== null,
   });
   // Sorted, so that the same data always has the same ETag.
   const sorted = contracts.toSorted((a, b) => (a.id < b.id ? -1 : 1));

@@ -1,3 +1,4 @@
+import { formatAddress } from '@utility-account/rules/format.js';
 import { ListRow } from '../../shared/ui/ListRow';
 import { KIND_LOOKS, labelOf, useKindName } from './describe';
 
@@ -7,7 +8,7 @@ export function MeterRow({ meter, ...props }) {
   return (
     <ListRow
       {...KIND_LOOKS[meter.kind]}
-      title={meter.address}
+      title={formatAddress(meter.address)}
       detail={labelOf(meter, kindName)}
       {...props}
     />

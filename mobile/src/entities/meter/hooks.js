@@ -10,7 +10,7 @@ export const useHome = (select) => useStored('home', select);
 export const useMeter = (meterId) =>
   useHome(useCallback(({ meters }) => meters.find(({ id }) => id === meterId), [meterId]));
 
-/** `{ consumption, bills, hasOlderBills, readings, hasOlderReadings }` */
+/** `{ consumption, bills, hasOlderBills, readings, hasOlderReadings, hasOpenTransfer }` */
 export const useMeterDetail = (meterId, select) => useStored(meterEntry(meterId), select);
 
 /** The details of several meters, in their order and null if missing; undefined while being read. */

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatAddress } from '@utility-account/rules/format.js';
 import { BillRow } from '../../entities/bill/BillRow';
 import { canChange, isActive } from '../../entities/meter/describe';
 import { useMeterDetail } from '../../entities/meter/hooks';
@@ -6,6 +8,7 @@ import { useTexts } from '../../shared/i18n/translate';
 import { useToday } from '../../shared/today';
 import { Card } from '../../shared/ui/Card';
 import { DetailRow } from '../../shared/ui/DetailRow';
+import { ListRow } from '../../shared/ui/ListRow';
 import { Scroll } from '../../shared/ui/Page';
 import { Pill } from '../../shared/ui/Pill';
 import { Text } from '../../shared/ui/Text';
@@ -26,6 +29,22 @@ function FinalBill({ meterId }) {
   );
 }
 
+function OpenTransfer({ meterId }) {
+  const t = useTexts(texts);
+  const navigation = useNavigation();
+  if (!useMeterDetail(meterId).data?.hasOpenTransfer) return null;
+  return (
+    <ListRow
+      testID="open-transfer"
+      icon="time-outline"
+      tone="warning"
+      title={t('transferOpen')}
+      detail={t('transferOpenDetail')}
+      onPress={() => navigation.navigate('TransferOwnership', { meterId })}
+    />
+  );
+}
+
 export function ContractTab({ meter }) {
   const t = useTexts(texts);
   const format = useFormat();
@@ -34,12 +53,13 @@ export function ContractTab({ meter }) {
   const { number, tariff, startDate, endDate, delivery, deliveryEmail } = meter.contract;
   return (
     <Scroll>
+      <OpenTransfer meterId={meter.id} />
       <Card testID="contract">
         <DetailRow label={t('state')}>
           <Pill tone={active ? 'good' : 'neutral'} label={t(active ? 'active' : 'inactive')} />
         </DetailRow>
         <DetailRow label={t('number')} value={number} />
-        <DetailRow label={t('address')} value={meter.address} />
+        <DetailRow label={t('address')} value={formatAddress(meter.address)} />
         <DetailRow label={t('tariff')} value={tariff} />
         <DetailRow label={t('start')} value={format.day(startDate)} />
         <DetailRow label={t('end')} value={endDate ? format.day(endDate) : t('openEnded')} />

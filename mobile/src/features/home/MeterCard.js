@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { nextDueBill, overdueCents } from '@utility-account/rules/bills.js';
+import { formatAddress } from '@utility-account/rules/format.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { BillStatus } from '../../entities/bill/BillStatus';
@@ -66,7 +67,7 @@ export const MeterCard = memo(function MeterCard({ meter, Trend }) {
       <View style={styles.identity}>
         {!isTextLarge() && <RoundIcon name={icon} tone={tone} />}
         <View style={styles.words}>
-          <Text variant="strong">{meter.address}</Text>
+          <Text variant="strong">{formatAddress(meter.address)}</Text>
           <Text variant="detail">{labelOf(meter, kindName)}</Text>
         </View>
       </View>

@@ -1,3 +1,4 @@
+import { formatAddress, joinAddress } from '@utility-account/rules/format.js';
 import { useState } from 'react';
 import { NeedsLinkCode } from '../../entities/code/linkCode';
 import { LinkFirst } from '../../entities/meter/LinkFirst';
@@ -12,9 +13,7 @@ import { useRequests } from './hooks';
 import { isOpen, RequestHistory } from './RequestHistory';
 import { texts } from './texts';
 
-const describe = ({ street, houseNumber, postcode, city }) => (
-  <Text>{`${street} ${houseNumber}, ${postcode} ${city}`}</Text>
-);
+const describe = (parts) => <Text>{formatAddress(joinAddress(parts))}</Text>;
 
 function Changes({ requests, currentAddress, needsLinkCode }) {
   const t = useTexts(texts);
@@ -28,7 +27,7 @@ function Changes({ requests, currentAddress, needsLinkCode }) {
         <ListRow
           icon="home"
           title={t('currentAddress')}
-          detail={currentAddress ?? t('noAddress')}
+          detail={currentAddress ? formatAddress(currentAddress) : t('noAddress')}
         />
       )}
       <RequestHistory requests={changes} describe={describe}>

@@ -30,7 +30,8 @@ export function useSendRequest(type) {
   const keyFor = useSubmissionKey();
   const { queryClient } = useStage();
   const { mutateAsync } = useWrite(sendRequest, {
-    refresh: false,
+    // The Contract tab reads of an open transfer in the snapshot.
+    refresh: type === 'ownershipTransfer',
     onSuccess(request) {
       queryClient.setQueryData(
         queryKey,
