@@ -119,3 +119,15 @@ test('All meters follows a refresh', async () => {
 
   expect(screen.getByTestId('bill-row')).toHaveTextContent(/Paid/);
 });
+
+test('All meters speaks of comparable months only where some are not', async () => {
+  const year = (from, quantity) =>
+    Array.from({ length: 12 }, (_, index) => used(from - index, quantity));
+  const whole = { consumption: [...year(24, 100), ...year(12, 90)] };
+  const patchy = { kind: 'gas', consumption: [used(13, 50), ...year(12, 40)] };
+  await openApp(await standIn.household({ meters: [whole, patchy] }));
+  await navigate('AllMeters');
+
+  text('total-electricity').toHaveTextContent(/Against 1,200.kWh in the 12 months before/);
+  text('total-gas').toHaveTextContent(/In comparable months: 40.m³ against 50.m³/);
+});

@@ -12,6 +12,7 @@ export const texts = defineTexts('consumption', {
     less: '{{amount}} less',
     same: 'No change',
     lastYearOfMonths: 'Last 12 months',
+    againstYearBefore: 'Against {{before}} in the 12 months before',
     pairedMonths_one: 'Over {{count}} comparable month: {{now}} against {{before}} a year earlier',
     pairedMonths_other:
       'Over {{count}} comparable months: {{now}} against {{before}} a year earlier',
@@ -34,6 +35,7 @@ export const texts = defineTexts('consumption', {
     less: '{{amount}} manje',
     same: 'Bez promjene',
     lastYearOfMonths: 'Zadnjih 12 mjeseci',
+    againstYearBefore: 'U prethodnih 12 mjeseci: {{before}}',
     pairedMonths_one: 'U {{count}} usporedivom mjesecu: {{now}} prema {{before}} godinu ranije',
     pairedMonths_few: 'U {{count}} usporediva mjeseca: {{now}} prema {{before}} godinu ranije',
     pairedMonths_other: 'U {{count}} usporedivih mjeseci: {{now}} prema {{before}} godinu ranije',

@@ -64,6 +64,8 @@ function wordingFor(unit, t, format) {
       signOf(difference) +
       (share === null ? number(Math.abs(difference)) : percent(Math.abs(share))),
 
+    wholeYear: ({ before }) => t('againstYearBefore', { before: amount(before) }),
+
     pairs: ({ months, now, before }) =>
       t('pairedMonths', { count: months, now: amount(now), before: amount(before) }),
   };

@@ -16,10 +16,10 @@ export function KindTotal({ kind, unit, rows, slots, total, change }) {
   const kindName = useKindName();
   const wording = useWording(unit);
   const count = rows.filter((row) => row.isCounted && row.total !== null).length;
-  const compared = change && {
-    now: wording.amount(change.now),
-    before: wording.amount(change.before),
-  };
+  const comparison = () =>
+    change.months < count * slots.length
+      ? t('likeForLike', { now: wording.amount(change.now), before: wording.amount(change.before) })
+      : wording.wholeYear(change);
   return (
     <Card testID={`total-${kind}`} style={styles.card}>
       <View style={styles.top}>
@@ -34,7 +34,7 @@ export function KindTotal({ kind, unit, rows, slots, total, change }) {
         total={total}
         change={change}
         wording={wording}
-        notes={[change && t('likeForLike', compared)]}
+        notes={[change && comparison()]}
       />
       <MiniBars slots={slots} kind={kind} height={40} />
     </Card>

@@ -13,8 +13,7 @@ export function Headline({ meter, slots, wording }) {
 
   const comparison = () => {
     if (!change) return t('nothingToCompare');
-    if (change.months < slots.length) return wording.pairs(change);
-    return t('againstYearBefore', { before: wording.amount(change.before) });
+    return change.months < slots.length ? wording.pairs(change) : wording.wholeYear(change);
   };
   const period = meter.contract.state === 'active' ? tCommon('lastYearOfMonths') : t('finalYear');
   return (

@@ -3,7 +3,6 @@ import { defineTexts } from '../../../shared/i18n/translate';
 export const texts = defineTexts('consumptionMonths', {
   en: {
     finalYear: 'Final 12 months',
-    againstYearBefore: 'Against {{before}} in the 12 months before',
     nothingToCompare: 'Nothing from a year earlier to compare with',
     monthsWithData: 'Months with data: {{count}} of 12',
     hasEstimates: 'Includes estimated months',
@@ -31,7 +30,6 @@ export const texts = defineTexts('consumptionMonths', {
   },
   hr: {
     finalYear: 'Završnih 12 mjeseci',
-    againstYearBefore: 'U prethodnih 12 mjeseci: {{before}}',
     nothingToCompare: 'Nema prošlogodišnjih podataka za usporedbu',
     monthsWithData: 'Mjeseci s podacima: {{count}} od 12',
     hasEstimates: 'Uključuje procijenjene mjesece',
