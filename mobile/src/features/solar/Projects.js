@@ -1,11 +1,11 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { NeedsLinkCode } from '../../entities/code/linkCode';
 import { LinkFirst } from '../../entities/meter/LinkFirst';
 import { SupplierContact } from '../../entities/supplier/SupplierContact';
 import { useOnline } from '../../shared/api/online';
 import { useFormat } from '../../shared/i18n/format';
 import { useTexts } from '../../shared/i18n/translate';
-import { PaperTheme } from '../../shared/theme/PaperTheme';
+import { useColors } from '../../shared/theme/styles';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 import { EmptyState, QueryView } from '../../shared/ui/states';
@@ -16,6 +16,7 @@ import { Timeline } from './Timeline';
 
 function DocumentRow({ document }) {
   const format = useFormat();
+  const { accent } = useColors();
   const { mutate, isPending } = useOpenDocument();
   return (
     <ListRow
@@ -23,13 +24,7 @@ function DocumentRow({ document }) {
       icon="document-text-outline"
       title={document.name}
       detail={format.dayOf(document.createdAt)}
-      trailing={
-        isPending ? (
-          <PaperTheme>
-            <ActivityIndicator aria-hidden />
-          </PaperTheme>
-        ) : undefined
-      }
+      trailing={isPending ? <ActivityIndicator aria-hidden color={accent} /> : undefined}
       aria-busy={isPending}
       disabled={!useOnline() || isPending}
       onPress={() => mutate(document)}
