@@ -2,7 +2,7 @@ import { PostgresAdapter, sql } from 'kysely';
 
 // Imports write month by month, so a contract's history lies on as many pages as it has months.
 // Indexes that carry the columns which are read keep it together, which is what holds the time of
-// a read steady once the tables outgrow memory. An installation on SQLite is too small to need it.
+// a read steady once the tables outgrow memory.
 export async function up(db) {
   if (!(db.getExecutor().adapter instanceof PostgresAdapter)) return;
   await sql`

@@ -1,7 +1,7 @@
 import { PostgresAdapter, sql } from 'kysely';
 
-// Every snapshot holds a page of the inbox. Finding each message's contract through its bill, and
-// when it was read through the table, took three scattered pages for every message.
+// Every snapshot holds a page of the inbox. With its contract on the message, and the time it was
+// read in the index, a message costs no reads of scattered pages.
 export async function up(db) {
   // The contract of `billId`. A bill never moves to another, so the copy stays true.
   await db.schema.alterTable('messages').addColumn('contractId', 'uuid').execute();
