@@ -13,7 +13,7 @@ const UNCOMPILED = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,

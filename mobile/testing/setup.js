@@ -27,16 +27,6 @@ jest.mock('expo-intent-launcher', () => ({
 }));
 jest.mock('expo-notifications', () => require('./notifications').notifications);
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
-// FlashList draws nothing until it has measured, and here nothing has a size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(900),
-    measureFirstChildLayout: box(900),
-    measureItemLayout: box(100),
-  };
-});
 
 axios.defaults.adapter = standIn.adapter;
 

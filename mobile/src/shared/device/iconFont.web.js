@@ -1,8 +1,8 @@
-import url from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-
-export const ICON_FONT = 'ionicons';
+import Ionicons from '@expo/vector-icons/Ionicons';
 
 /** A browser fetches the font when it is first shown, and draws the icons again. */
 export async function loadIconFont() {
-  document.fonts.add(new FontFace(ICON_FONT, `url("${url}")`, { display: 'block' }));
+  for (const [family, url] of Object.entries(Ionicons.font)) {
+    document.fonts.add(new FontFace(family, `url("${url}")`, { display: 'block' }));
+  }
 }

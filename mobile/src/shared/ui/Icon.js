@@ -1,6 +1,5 @@
-import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, Text, View } from 'react-native';
-import { ICON_FONT } from '../device/iconFont';
 import { radius } from '../theme/palette';
 import { useColors } from '../theme/styles';
 
@@ -14,7 +13,7 @@ export function Icon({ name, size = 22, color, tone }) {
   const look = { color: ink, fontSize: size, lineHeight: size, width: size };
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.glyph, look]}>
-      {String.fromCodePoint(codePoints[name])}
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
     </Text>
   );
 }
@@ -29,6 +28,6 @@ export function RoundIcon({ name, tone = 'info', size = 50 }) {
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: ICON_FONT, textAlign: 'center', userSelect: 'none' },
+  glyph: { fontFamily: Ionicons.getFontFamily(), textAlign: 'center', userSelect: 'none' },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
 });
