@@ -1,6 +1,6 @@
 import { UNIT_OF_KIND } from '../meters.js';
 import { changeOf, totalOf } from './figures.js';
-import { monthsEndingWith, slotsOf, timelineOf, YEAR_MONTHS } from './timeline.js';
+import { monthsEndingWith, slotsOfEach, timelineOf, YEAR_MONTHS } from './timeline.js';
 
 /** A holder's newest contract at a metering point carries the entries of their earlier ones. */
 function withoutRepeats(meters) {
@@ -30,10 +30,9 @@ function kindTotal(kind, meters, timelineFor) {
   const lastMonths = timelines.filter((_, index) => counts[index]).map((each) => each.lastMonth);
   const months = monthsEndingWith(lastMonths.sort().at(-1), YEAR_MONTHS);
 
-  const rows = meters.map((meter, index) => {
-    const slots = slotsOf(timelines[index], months);
+  const rows = slotsOfEach(timelines, months).map((slots, index) => {
     const figures = { total: totalOf(slots), change: changeOf(slots) };
-    return { meter, slots, isCounted: counts[index], ...figures };
+    return { meter: meters[index], slots, isCounted: counts[index], ...figures };
   });
   const counted = rows.filter(({ isCounted }) => isCounted);
   const slots = addedUp(counted, months);

@@ -56,12 +56,18 @@ export const monthsOfYear = (year) => monthsEndingWith(`${year}-12`, YEAR_MONTHS
 
 export const yearBefore = (month) => `${yearOf(month) - 1}${month.slice(4)}`;
 
-/** `entry` and `earlier` are undefined where there is no data. */
-export const slotsOf = ({ entries }, months) =>
-  months.map((month) => {
-    const earlierMonth = yearBefore(month);
-    return { month, entry: entries.get(month), earlierMonth, earlier: entries.get(earlierMonth) };
-  });
+/** Each timeline's slots. `entry` and `earlier` are undefined where there is no data. */
+export function slotsOfEach(timelines, months) {
+  const earlierMonths = months.map(yearBefore);
+  return timelines.map(({ entries }) =>
+    months.map((month, index) => {
+      const earlierMonth = earlierMonths[index];
+      return { month, entry: entries.get(month), earlierMonth, earlier: entries.get(earlierMonth) };
+    }),
+  );
+}
+
+export const slotsOf = (timeline, months) => slotsOfEach([timeline], months)[0];
 
 export const lastSlots = (timeline, count) =>
   slotsOf(timeline, monthsEndingWith(timeline.lastMonth, count));
