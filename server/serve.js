@@ -7,8 +7,7 @@ import { startMailer } from './mail/mailer.js';
 const GRACE_MS = 25_000;
 
 /** Starts HTTP, mail delivery and jobs. `stop` lets what is under way finish, then closes all. */
-export async function serve(ctx) {
-  const app = createApp(ctx);
+export async function serve(ctx, app = createApp(ctx)) {
   const address = await app.listen({ host: ctx.config.host, port: ctx.config.port });
   ctx.config.publicUrl ??= address;
   const stopMailer = startMailer(ctx);

@@ -2,6 +2,6 @@ export function routes(api, { config }) {
   api.get(
     '/supplier',
     { config: { public: true }, schema: { summary: "The supplier's name and contacts" } },
-    () => ({ supplier: config.supplier, demo: config.demo }),
+    () => ({ supplier: config.supplier }),
   );
 }

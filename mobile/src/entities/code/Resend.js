@@ -8,7 +8,6 @@ import { Button } from '../../shared/ui/Button';
 import { Note } from '../../shared/ui/Note';
 import { Text } from '../../shared/ui/Text';
 import { useToast } from '../../shared/ui/Toast';
-import { DemoInbox } from '../supplier/demo';
 import { attemptParams } from './attempt';
 import { texts } from './texts';
 
@@ -62,7 +61,6 @@ export function Resend({ send, onSent }) {
           onPress={mutate}
         />
       </Countdown>
-      <DemoInbox />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { afterPaint } from '../../shared/afterPaint';
 import { publicClient } from '../../shared/api/client';
 import { endpoints } from '../../shared/api/endpoints';
 
-/** `{ supplier, demo }`, which need no session. Empty until they arrive, since nothing waits. */
+/** `{ supplier }`, which needs no session. Empty until it arrives, since nothing waits. */
 export const useSupplierInfo = () =>
   useQuery({
     queryKey: ['supplier'],

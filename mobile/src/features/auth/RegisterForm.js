@@ -3,7 +3,6 @@ import { registerSchema } from '@utility-account/rules/schemas/accounts.js';
 import { EmailField } from '../../entities/account/EmailField';
 import { NewPasswordField } from '../../entities/account/NewPasswordField';
 import { attemptParams } from '../../entities/code/attempt';
-import { DemoPeople } from '../../entities/supplier/demo';
 import { useSupplierInfo } from '../../entities/supplier/hooks';
 import { openPage } from '../../shared/device/browser';
 import { Submit } from '../../shared/form/Submit';
@@ -79,13 +78,6 @@ export function RegisterForm() {
         <Submit testID="register-submit" form={form} label={t('create')} anonymous />
       </Card>
       <PrivacyLink />
-      <DemoPeople
-        title={t('demo')}
-        choose={({ newcomers }) => newcomers}
-        onPress={({ fullName, oib, email }, { password }) =>
-          form.submit({ fullName, oib, email, password })
-        }
-      />
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { signInSchema } from '@utility-account/rules/schemas/accounts.js';
 import { EmailField } from '../../entities/account/EmailField';
 import { PasswordField } from '../../entities/account/PasswordField';
-import { DemoPeople } from '../../entities/supplier/demo';
 import { Submit } from '../../shared/form/Submit';
 import { useForm } from '../../shared/form/useForm';
 import { useTexts } from '../../shared/i18n/translate';
@@ -58,11 +57,6 @@ export function SignInForm({ email = '' }) {
       </Card>
       {!isReturning && <NewHere />}
       <WayOut />
-      <DemoPeople
-        title={t('demo')}
-        choose={({ people }) => people}
-        onPress={(person, { password }) => form.submit({ email: person.email, password })}
-      />
     </>
   );
 }

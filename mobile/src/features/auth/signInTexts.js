@@ -14,7 +14,6 @@ export const texts = defineTexts('signIn', {
     register: 'Create account',
     switchProfile: 'Switch profile',
     cancel: 'Cancel',
-    demo: 'sign in with one tap',
     otherLanguage: 'Hrvatski',
   },
   hr: {
@@ -29,7 +28,6 @@ export const texts = defineTexts('signIn', {
     register: 'Registriraj se',
     switchProfile: 'Promijeni profil',
     cancel: 'Odustani',
-    demo: 'prijava jednim dodirom',
     otherLanguage: 'English',
   },
 });

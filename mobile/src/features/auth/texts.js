@@ -11,7 +11,6 @@ export const texts = defineTexts('auth', {
     password: 'Password',
     create: 'Create account',
     privacy: 'How we use your data',
-    demo: 'register with one tap',
     addressInUse:
       '{{name}} already uses this address on this phone, and each profile needs its own. With most providers, the address below leads to the same mailbox.',
     useAddress: 'Use {{email}}',
@@ -43,7 +42,6 @@ export const texts = defineTexts('auth', {
     password: 'Lozinka',
     create: 'Registriraj se',
     privacy: 'Kako postupamo s Vašim podacima',
-    demo: 'registracija jednim dodirom',
     addressInUse:
       'Ovu adresu na ovom telefonu već ima {{name}}, a svaki profil treba svoju. Kod većine davatelja e-pošte donja adresa vodi u isti sandučić.',
     useAddress: 'Upotrijebi {{email}}',

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { maskOib } from '@utility-account/rules/oib.js';
 import { linkSchema } from '@utility-account/rules/schemas/linking.js';
 import { HaveLinkCode } from '../../entities/code/linkCode';
-import { DemoPeople } from '../../entities/supplier/demo';
 import { Submit } from '../../shared/form/Submit';
 import { TextField } from '../../shared/form/TextField';
 import { useDraftForm } from '../../shared/form/useDraftForm';
@@ -64,13 +62,6 @@ export function LinkForm({ canSkip }) {
           {form.failure?.code === 'mismatch' && <MismatchHint maskedOib={maskedOib} />}
         </Submit>
       </Card>
-      <DemoPeople
-        title={t('demo')}
-        choose={({ newcomers }) => newcomers.filter(({ oib }) => maskOib(oib) === maskedOib)}
-        onPress={({ meterCode, customerNumber }) =>
-          form.submit({ code: meterCode, customerNumber })
-        }
-      />
       {canSkip && (
         <Button
           testID="link-skip"

@@ -18,7 +18,6 @@ export const texts = defineTexts('linkMeter', {
     mismatchHint:
       "Check both numbers. The meter must also be in this profile's OIB ({{maskedOib}}). If the bill comes in someone else's name, add a profile for them.",
     addProfile: 'Add profile',
-    demo: 'link with one tap',
 
     offered: 'Also in your name',
     inactive: 'Inactive contract',
@@ -53,7 +52,6 @@ export const texts = defineTexts('linkMeter', {
     mismatchHint:
       'Provjerite oba broja. Brojilo mora glasiti i na OIB ovog profila ({{maskedOib}}). Ako račun stiže na drugu osobu, dodajte profil za nju.',
     addProfile: 'Dodaj profil',
-    demo: 'povezivanje jednim dodirom',
 
     offered: 'Također na Vaše ime',
     inactive: 'Neaktivan ugovor',

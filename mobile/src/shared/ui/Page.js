@@ -14,7 +14,11 @@ export function usePagePadding() {
 /** A padded column that scrolls and stays clear of the keyboard. */
 export function Scroll({ children, ...props }) {
   return (
-    <KeyboardScroll contentContainerStyle={[styles.column, usePagePadding()]} {...props}>
+    <KeyboardScroll
+      testID="scroll"
+      contentContainerStyle={[styles.column, usePagePadding()]}
+      {...props}
+    >
       {children}
     </KeyboardScroll>
   );
