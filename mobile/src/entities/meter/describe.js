@@ -20,8 +20,9 @@ export const canChange = (meter, today) => meter.role === 'holder' && isActive(m
 /** Answers a function from 'electricity' or 'gas' to its name. */
 export const useKindName = () => useTexts(texts);
 
-/** 'Gas • Ilica 10' */
-export const placeOf = (meter, kindName) => `${kindName(meter.kind)} • ${streetOf(meter)}`;
+/** 'Gas • Ilica 10', where no line breaks before the house number. */
+export const placeOf = (meter, kindName) =>
+  `${kindName(meter.kind)} • ${streetOf(meter).replace(/ (?=\d)/g, '\u00a0')}`;
 
 /** 'Gas • 0100123456' */
 export const labelOf = (meter, kindName) => `${kindName(meter.kind)} • ${meter.code}`;

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     gap: space.m,
   },
   bars: { flex: 1, minWidth: 58 },
-  words: { flexBasis: 112, flexShrink: 1, alignItems: 'flex-end' },
+  words: { minWidth: 112, flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -70,7 +70,7 @@ const useStyles = themedStyles((colors) => ({
   },
   row: { flexDirection: 'row', gap: space.s },
   sender: { flex: 1, gap: space.s },
-  logo: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  logo: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   numbers: { gap: space.xs },
   line: { height: 5, borderRadius: radius.round, backgroundColor: colors.border },
   marked: {
