@@ -18,22 +18,25 @@ test('the demo signs in, registers and links with one tap each', async ({ contex
     return mails.find(({ subject }) => /^\d{6}/.test(subject))?.subject;
   };
   try {
-    await page.goto(demo.address);
+    await page.goto(`${demo.address}/demo/any-address`);
     await expect(byId(page, 'demo-person')).toHaveCount(3);
     await expectAccessible(page);
     await tap('Marija Kovačić');
     await byId(page, 'profile-button').click();
     await byId(page, 'add-profile').click();
     await byId(page, 'register').click();
-    await tap('Đuro Šimić');
+    await tap('Ivan Babić');
 
     await expect(byId(page, 'demo-inbox')).toHaveAttribute('href', demo.inboxUrl);
     await expect.poll(mailedCode).toBeDefined();
     await byId(page, 'code').fill(await mailedCode());
     await expect(byId(page, 'demo-person')).toHaveCount(1);
-    await tap('Đuro Šimić');
-    await expect(byId(page, 'meter-card')).toHaveCount(1);
-    await expect(byText(page, 'Hello, Đuro')).toBeVisible();
+    await tap('Ivan Babić');
+    await expect(byId(page, 'offered-meter')).toBeVisible();
+    await expect(byId(page, 'demo-person')).toHaveCount(0);
+    await byId(page, 'link-offered').click();
+    await expect(byId(page, 'meter-card')).toHaveCount(2);
+    await expect(byText(page, 'Hello, Ivan')).toBeVisible();
   } finally {
     await page.close();
     await demo.stop();
