@@ -10,6 +10,7 @@ test('acceptance check 6: a lower reading asks about a replaced meter, and is fl
   openAs,
 }) => {
   const ana = await household({ meters });
+  await page.setViewportSize({ width: 320, height: 400 });
   await openAs(ana);
   await byId(page, 'meter-card').click();
   await byId(page, 'tab-readings').click();
@@ -24,6 +25,7 @@ test('acceptance check 6: a lower reading asks about a replaced meter, and is fl
   await byId(page, 'dialog-confirm').click();
 
   await expect(byText(page, 'Reading submitted')).toBeVisible();
+  await expect(byId(page, 'scroll')).toHaveJSProperty('scrollTop', 0);
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(byId(page, 'reading-row').first()).toHaveText(
     /Submitted.*11,900.kWh.*Flagged for review/,

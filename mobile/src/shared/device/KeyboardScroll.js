@@ -1,16 +1,15 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, TextInput } from 'react-native';
 
 /** Room under the focused field for its error and the next field or the button. */
 const CLEARANCE = 120;
 
-/** A scroll view that ends above the keyboard and keeps the focused field in sight. */
-export function KeyboardScroll(props) {
+/** A scroll view that ends above the keyboard and keeps the focused field in sight. Needs a `ref`. */
+export function KeyboardScroll({ ref: scroll, ...props }) {
   const headerHeight = useHeaderHeight();
   const navigation = useNavigation();
-  const scroll = useRef(null);
 
   const revealField = useCallback(() => {
     const field = TextInput.State.currentlyFocusedInput();
@@ -18,7 +17,7 @@ export function KeyboardScroll(props) {
     // The scroll view measures as if it began at the top of the screen.
     const room = headerHeight + CLEARANCE;
     scroll.current?.scrollResponderScrollNativeHandleToKeyboard(field, room, true);
-  }, [headerHeight, navigation]);
+  }, [headerHeight, navigation, scroll]);
 
   useEffect(() => {
     const watch = Keyboard.addListener('keyboardDidShow', revealField);

@@ -5,6 +5,7 @@ import { profileName } from '../profiles/store';
 import { texts } from '../texts';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
+import { useScrollUpOnLeaving } from '../ui/Page';
 import { Text } from '../ui/Text';
 
 /**
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 export function Submit({ form, label, anonymous, children, ...props }) {
   const t = useTexts(texts);
   const profile = useProfile();
+  useScrollUpOnLeaving();
   const { failure } = form;
   const isWorthRetrying = failure && failure.kind !== 'refused';
   return (

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardScroll } from '../device/KeyboardScroll';
@@ -11,15 +12,25 @@ export function usePagePadding() {
   return { padding: space.page, paddingBottom: space.page + bottom };
 }
 
+const ScrollRef = createContext(null);
+
+/** What takes the calling component's place is then read from the top. */
+export function useScrollUpOnLeaving() {
+  const scroll = useContext(ScrollRef);
+  useEffect(() => () => scroll?.current?.scrollTo({ y: 0, animated: false }), [scroll]);
+}
+
 /** A padded column that scrolls and stays clear of the keyboard. */
 export function Scroll({ children, ...props }) {
+  const scroll = useRef(null);
   return (
     <KeyboardScroll
+      ref={scroll}
       testID="scroll"
       contentContainerStyle={[styles.column, usePagePadding()]}
       {...props}
     >
-      {children}
+      <ScrollRef value={scroll}>{children}</ScrollRef>
     </KeyboardScroll>
   );
 }
